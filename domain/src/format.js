@@ -1,0 +1,41 @@
+// Display formats that the app's screens and the server's notifications share.
+import { UTCDateMini } from '@date-fns/utc';
+import { format } from 'date-fns/format';
+import { roundDecimal } from './decimal.js';
+import { SECONDS_PER_HOUR, getTimeInZone } from './time.js';
+
+/** `pattern` is a date-fns format string; the default gives "Mon 1 Jun". */
+export function formatDate(date, pattern = 'EEE d MMM') {
+  return format(new UTCDateMini(date), pattern);
+}
+
+export function formatDateRange(from, to, pattern) {
+  const fromText = formatDate(from, pattern);
+  return from === to ? fromText : `${fromText} – ${formatDate(to, pattern)}`;
+}
+
+export function formatTimeOfDay(time, uses24HourClock = true) {
+  return uses24HourClock ? time : format(new UTCDateMini(`2000-01-01T${time}:00Z`), 'h:mm a');
+}
+
+export function formatTime(instant, timezone, uses24HourClock) {
+  return formatTimeOfDay(getTimeInZone(instant, timezone), uses24HourClock);
+}
+
+/** Uses one decimal, or two when the second is significant: "8.0 h", "7.75 h". */
+export function formatHours(hours) {
+  return `${roundDecimal(hours, 2).toFixed(2).replace(/0$/, '')} h`;
+}
+
+/** Returns h:mm:ss. */
+export function formatDuration(totalSeconds) {
+  const hours = Math.floor(totalSeconds / SECONDS_PER_HOUR);
+  const minutes = String(Math.floor(totalSeconds / 60) % 60).padStart(2, '0');
+  const seconds = String(Math.floor(totalSeconds) % 60).padStart(2, '0');
+  return `${hours}:${minutes}:${seconds}`;
+}
+
+export function formatDays(days) {
+  const roundedDays = roundDecimal(days, 2);
+  return `${roundedDays} ${Math.abs(roundedDays) === 1 ? 'day' : 'days'}`;
+}

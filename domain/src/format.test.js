@@ -1,0 +1,20 @@
+import assert from 'node:assert/strict';
+import { it } from 'node:test';
+import { formatDateRange, formatDays, formatDuration, formatHours, formatTime } from './format.js';
+
+for (const [formatValue, parameters, expected] of [
+  [formatHours, [8], '8.0 h'],
+  [formatHours, [7.75], '7.75 h'],
+  [formatHours, [1.005], '1.01 h'],
+  [formatDays, [0.999996], '1 day'],
+  [formatDays, [2.548387], '2.55 days'],
+  [formatDuration, [144_061], '40:01:01'],
+  [formatDateRange, ['2026-06-01', '2026-06-01'], 'Mon 1 Jun'],
+  [formatDateRange, ['2026-06-01', '2026-06-03'], 'Mon 1 Jun – Wed 3 Jun'],
+  [formatTime, ['2026-06-01T17:05:00Z', 'America/New_York', true], '13:05'],
+  [formatTime, ['2026-06-01T17:05:00Z', 'America/New_York', false], '1:05 PM'],
+]) {
+  it(`${formatValue.name}(${parameters.join(', ')}) returns "${expected}"`, () => {
+    assert.equal(formatValue(...parameters), expected);
+  });
+}

@@ -1,0 +1,9 @@
+export const MAX_JSON_BYTES = 1024 * 1024;
+export const MAX_UPLOAD_BYTES = 10 * 1024 * 1024;
+export const MAX_IMPORT_ROWS = 20_000;
+export const MAX_RANGE_DAYS = 366;
+export const MAX_PAGE_SIZE = 500;
+export const MAX_NAME_LENGTH = 200;
+export const MAX_NOTE_LENGTH = 2000;
+export const MAX_MESSAGE_LENGTH = 10_000;
+export const MAX_POLICY_LENGTH = 100_000;
