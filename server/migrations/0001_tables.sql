@@ -1,0 +1,242 @@
+CREATE TYPE "public"."request_state" AS ENUM('pending', 'approved', 'denied', 'cancelled');--> statement-breakpoint
+CREATE TYPE "public"."ledger_entry_kind" AS ENUM('adjustment', 'request', 'approval', 'denial', 'cancellation', 'shortening', 'recount');--> statement-breakpoint
+CREATE TYPE "public"."half_day_part" AS ENUM('am', 'pm');--> statement-breakpoint
+CREATE TYPE "public"."member_role" AS ENUM('employee', 'manager', 'hod', 'admin');--> statement-breakpoint
+CREATE TYPE "public"."member_status" AS ENUM('invited', 'active', 'inactive');--> statement-breakpoint
+CREATE TYPE "public"."pay_type" AS ENUM('hourly', 'salaried');--> statement-breakpoint
+CREATE TYPE "public"."notification_category" AS ENUM('punches', 'leave', 'schedule', 'pay', 'reports', 'messages');--> statement-breakpoint
+CREATE TYPE "public"."punch_source" AS ENUM('app', 'correction');--> statement-breakpoint
+CREATE TYPE "public"."punch_status" AS ENUM('open', 'closed', 'corrected', 'voided');--> statement-breakpoint
+CREATE TYPE "public"."tap_flag" AS ENUM('clock_skew', 'late_sync');--> statement-breakpoint
+CREATE TYPE "public"."tap_kind" AS ENUM('in', 'out');--> statement-breakpoint
+CREATE TABLE "rate_limits" (
+	"key" text PRIMARY KEY NOT NULL,
+	"points" integer DEFAULT 0 NOT NULL,
+	"expire" bigint
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"token_hash" text NOT NULL,
+	"user_id" uuid NOT NULL,
+	"member_id" uuid,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "sessions_token_hash_unique" UNIQUE("token_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "sign_in_codes" (
+	"email" text PRIMARY KEY NOT NULL,
+	"code_hash" text NOT NULL,
+	"attempt_count" integer NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "leave_types" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"org_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"paid" boolean NOT NULL,
+	"accrual_days_per_month" numeric(14, 6) NOT NULL,
+	"cap_days" numeric(14, 6) NOT NULL,
+	"carry_over" boolean DEFAULT true NOT NULL,
+	"requires_balance" boolean DEFAULT true NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"archived_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "ledger_entries" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"org_id" uuid NOT NULL,
+	"member_id" uuid NOT NULL,
+	"leave_type_id" uuid NOT NULL,
+	"kind" "ledger_entry_kind" NOT NULL,
+	"date" date NOT NULL,
+	"accrued_days" numeric(14, 6) DEFAULT 0 NOT NULL,
+	"used_days" numeric(14, 6) DEFAULT 0 NOT NULL,
+	"pending_days" numeric(14, 6) DEFAULT 0 NOT NULL,
+	"actor_id" uuid,
+	"leave_request_id" uuid,
+	"reason" text DEFAULT '' NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "leave_dates" (
+	"org_id" uuid NOT NULL,
+	"member_id" uuid NOT NULL,
+	"leave_request_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"days" numeric(2, 1) NOT NULL,
+	CONSTRAINT "leave_dates_leave_request_id_date_pk" PRIMARY KEY("leave_request_id","date")
+);
+--> statement-breakpoint
+CREATE TABLE "leave_requests" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"org_id" uuid NOT NULL,
+	"member_id" uuid NOT NULL,
+	"reason" text DEFAULT '' NOT NULL,
+	"state" "request_state" DEFAULT 'pending' NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"decider_id" uuid,
+	"decided_at" timestamp (3) with time zone,
+	"comment" text DEFAULT '' NOT NULL,
+	"leave_type_id" uuid NOT NULL,
+	"start_date" date NOT NULL,
+	"end_date" date NOT NULL,
+	"half_day" boolean NOT NULL,
+	"half_day_part" "half_day_part",
+	"days" numeric(4, 1) NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "members" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"org_id" uuid NOT NULL,
+	"user_id" uuid,
+	"email" text NOT NULL,
+	"role" "member_role" DEFAULT 'employee' NOT NULL,
+	"status" "member_status" DEFAULT 'invited' NOT NULL,
+	"team_id" uuid,
+	"manager_id" uuid,
+	"full_name" text NOT NULL,
+	"job_title" text DEFAULT '' NOT NULL,
+	"hire_date" date NOT NULL,
+	"deactivation_date" date,
+	"working_weekdays" smallint[] DEFAULT '{1,2,3,4,5}' NOT NULL,
+	"hours_per_day" numeric(4, 2) DEFAULT 8 NOT NULL,
+	"pay_type" "pay_type" DEFAULT 'hourly' NOT NULL,
+	"hourly_rate" numeric(13, 4),
+	"annual_salary" numeric(15, 2),
+	"tax_rate_pct" numeric(7, 4),
+	"disability_rate_pct" numeric(7, 4),
+	"pay_change_date" date,
+	"insurance_plan" text DEFAULT '' NOT NULL,
+	"insurance_policy_no" text DEFAULT '' NOT NULL,
+	"bank_ref_masked" text DEFAULT '' NOT NULL,
+	"benefits" text[] DEFAULT '{}' NOT NULL,
+	"privileges" text[] DEFAULT '{}' NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "teams" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"org_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"manager_id" uuid
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"email" text NOT NULL,
+	CONSTRAINT "users_email_unique" UNIQUE("email")
+);
+--> statement-breakpoint
+CREATE TABLE "notifications" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"org_id" uuid NOT NULL,
+	"member_id" uuid NOT NULL,
+	"category" "notification_category" NOT NULL,
+	"title" text NOT NULL,
+	"body" text NOT NULL,
+	"link" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"read_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "orgs" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"name" text NOT NULL,
+	"timezone" text NOT NULL,
+	"currency" text NOT NULL,
+	"week_start" smallint NOT NULL,
+	"overtime_weekly_hours" numeric(5, 2) DEFAULT 40 NOT NULL,
+	"overtime_multiplier" numeric(5, 3) DEFAULT 1.5 NOT NULL,
+	"tax_rate_pct" numeric(7, 4),
+	"disability_rate_pct" numeric(7, 4),
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "punches" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"org_id" uuid NOT NULL,
+	"member_id" uuid NOT NULL,
+	"in_at" timestamp (3) with time zone NOT NULL,
+	"out_at" timestamp (3) with time zone,
+	"device_in_at" timestamp (3) with time zone,
+	"device_out_at" timestamp (3) with time zone,
+	"in_flag" "tap_flag",
+	"out_flag" "tap_flag",
+	"is_length_reviewed" boolean DEFAULT false NOT NULL,
+	"note" text DEFAULT '' NOT NULL,
+	"source" "punch_source" NOT NULL,
+	"status" "punch_status" NOT NULL,
+	CONSTRAINT "punches_order_check" CHECK (out_at >= in_at),
+	CONSTRAINT "punches_open_check" CHECK (status = 'voided' or (status = 'open') = (out_at is null))
+);
+--> statement-breakpoint
+CREATE TABLE "taps" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"org_id" uuid NOT NULL,
+	"member_id" uuid NOT NULL,
+	"client_id" text NOT NULL,
+	"punch_id" uuid,
+	"kind" "tap_kind" NOT NULL,
+	"device_time" timestamp (3) with time zone NOT NULL,
+	"received_at" timestamp (3) with time zone NOT NULL,
+	"queued_ms" bigint NOT NULL,
+	"note" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "socket_io_attachments" (
+	"id" bigserial PRIMARY KEY NOT NULL,
+	"created_at" timestamp with time zone DEFAULT now(),
+	"payload" "bytea"
+);
+--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "leave_types" ADD CONSTRAINT "leave_types_org_id_orgs_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."orgs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ledger_entries" ADD CONSTRAINT "ledger_entries_org_id_orgs_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."orgs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ledger_entries" ADD CONSTRAINT "ledger_entries_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ledger_entries" ADD CONSTRAINT "ledger_entries_leave_type_id_leave_types_id_fk" FOREIGN KEY ("leave_type_id") REFERENCES "public"."leave_types"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ledger_entries" ADD CONSTRAINT "ledger_entries_actor_id_members_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ledger_entries" ADD CONSTRAINT "ledger_entries_leave_request_id_leave_requests_id_fk" FOREIGN KEY ("leave_request_id") REFERENCES "public"."leave_requests"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "leave_dates" ADD CONSTRAINT "leave_dates_org_id_orgs_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."orgs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "leave_dates" ADD CONSTRAINT "leave_dates_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "leave_dates" ADD CONSTRAINT "leave_dates_leave_request_id_leave_requests_id_fk" FOREIGN KEY ("leave_request_id") REFERENCES "public"."leave_requests"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "leave_requests" ADD CONSTRAINT "leave_requests_org_id_orgs_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."orgs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "leave_requests" ADD CONSTRAINT "leave_requests_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "leave_requests" ADD CONSTRAINT "leave_requests_decider_id_members_id_fk" FOREIGN KEY ("decider_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "leave_requests" ADD CONSTRAINT "leave_requests_leave_type_id_leave_types_id_fk" FOREIGN KEY ("leave_type_id") REFERENCES "public"."leave_types"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "members" ADD CONSTRAINT "members_org_id_orgs_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."orgs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "members" ADD CONSTRAINT "members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "members" ADD CONSTRAINT "members_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "members" ADD CONSTRAINT "members_manager_id_members_id_fk" FOREIGN KEY ("manager_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "teams" ADD CONSTRAINT "teams_org_id_orgs_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."orgs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "teams" ADD CONSTRAINT "teams_manager_id_members_id_fk" FOREIGN KEY ("manager_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_org_id_orgs_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."orgs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "punches" ADD CONSTRAINT "punches_org_id_orgs_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."orgs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "punches" ADD CONSTRAINT "punches_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "taps" ADD CONSTRAINT "taps_org_id_orgs_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."orgs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "taps" ADD CONSTRAINT "taps_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "taps" ADD CONSTRAINT "taps_punch_id_punches_id_fk" FOREIGN KEY ("punch_id") REFERENCES "public"."punches"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "sessions_member_id_index" ON "sessions" USING btree ("member_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "leave_types_name_index" ON "leave_types" USING btree ("org_id",lower(name));--> statement-breakpoint
+CREATE INDEX "ledger_entries_member_id_leave_type_id_date_index" ON "ledger_entries" USING btree ("member_id","leave_type_id","date");--> statement-breakpoint
+CREATE INDEX "leave_dates_member_id_date_index" ON "leave_dates" USING btree ("member_id","date");--> statement-breakpoint
+CREATE INDEX "leave_dates_org_id_date_index" ON "leave_dates" USING btree ("org_id","date");--> statement-breakpoint
+CREATE INDEX "leave_requests_member_id_start_date_index" ON "leave_requests" USING btree ("member_id","start_date");--> statement-breakpoint
+CREATE INDEX "leave_requests_org_id_state_start_date_index" ON "leave_requests" USING btree ("org_id","state","start_date");--> statement-breakpoint
+CREATE UNIQUE INDEX "members_email_org_id_index" ON "members" USING btree ("email","org_id");--> statement-breakpoint
+CREATE INDEX "members_org_id_full_name_id_index" ON "members" USING btree ("org_id","full_name","id");--> statement-breakpoint
+CREATE INDEX "members_org_id_role_index" ON "members" USING btree ("org_id","role");--> statement-breakpoint
+CREATE INDEX "members_manager_id_index" ON "members" USING btree ("manager_id");--> statement-breakpoint
+CREATE INDEX "members_team_id_index" ON "members" USING btree ("team_id");--> statement-breakpoint
+CREATE INDEX "teams_org_id_name_index" ON "teams" USING btree ("org_id","name");--> statement-breakpoint
+CREATE INDEX "teams_manager_id_index" ON "teams" USING btree ("manager_id");--> statement-breakpoint
+CREATE INDEX "notifications_member_id_created_at_id_index" ON "notifications" USING btree ("member_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "notifications_unread_index" ON "notifications" USING btree ("member_id") WHERE "notifications"."read_at" is null;--> statement-breakpoint
+CREATE INDEX "punches_member_id_in_at_index" ON "punches" USING btree ("member_id","in_at");--> statement-breakpoint
+CREATE INDEX "punches_org_id_in_at_id_index" ON "punches" USING btree ("org_id","in_at","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "punches_one_open_index" ON "punches" USING btree ("member_id") WHERE status = 'open';--> statement-breakpoint
+CREATE UNIQUE INDEX "taps_member_id_client_id_index" ON "taps" USING btree ("member_id","client_id");

@@ -1,0 +1,26 @@
+import { sql } from 'drizzle-orm';
+
+/**
+ * Queues plain-text e-mails (`{ to, subject, text, icalEvent? }`) in the context's transaction.
+ * The worker sends them after the commit, and retries while the mail server is down.
+ */
+export async function enqueueEmails({ db }, emails) {
+  if (emails.length === 0) {
+    return;
+  }
+
+  const jobs = emails.map(payload => ({ identifier: 'send_email', payload }));
+  await db.execute(sql`
+    select count(*) from graphile_worker.add_jobs(array(
+      select json_populate_recordset(null::graphile_worker.job_spec, ${JSON.stringify(jobs)})
+    ))`);
+}
+
+export async function sendEmail({ mailer }, email) {
+  await mailer.sendMail(email);
+}
+
+/** Returns the desktop client's URL for an app path such as `/leave/apply`. */
+export function getAppUrl({ config }, link = '/') {
+  return `${config.publicUrl}/app${link}`;
+}

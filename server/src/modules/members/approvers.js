@@ -1,0 +1,96 @@
+import { getPermissionScope } from '@hourwell/domain/permissions';
+import { and, eq, ne, or, sql } from 'drizzle-orm';
+import { ForbiddenError } from '../../errors.js';
+import { buildScopeFilter } from './access.js';
+import { members } from './tables.js';
+
+/** The approver of a `members` row: its manager, else its team's manager, else null. */
+const approverId = sql`(
+  select approver.id from members approver
+  where approver.id in (members.manager_id, (select manager_id from teams where id = members.team_id))
+    and approver.id <> members.id and approver.status <> 'inactive' and approver.role <> 'employee'
+  order by approver.id is distinct from members.manager_id
+  limit 1
+)`;
+
+/** True for a `members` row that is an admin with no approver and no other active admin. */
+const isSoleAuthority = sql`(members.role = 'admin' and ${approverId} is null and not exists (
+  select from members other
+  where other.org_id = members.org_id and other.id <> members.id
+    and other.role = 'admin' and other.status = 'active'
+))`;
+
+const nameFields = { id: members.id, fullName: members.fullName };
+
+/** Returns `{ id, fullName }` of the member's approver, or undefined when the admins decide. */
+export async function findApprover({ db }, member) {
+  const [approver] = await db
+    .select(nameFields)
+    .from(members)
+    .where(eq(members.id, sql`(select ${approverId} from members where id = ${member.id})`));
+  return approver;
+}
+
+export function listOtherAdmins({ db, org }, member) {
+  return db
+    .select(nameFields)
+    .from(members)
+    .where(
+      and(
+        eq(members.orgId, org.id),
+        eq(members.role, 'admin'),
+        eq(members.status, 'active'),
+        ne(members.id, member.id),
+      ),
+    )
+    .orderBy(members.fullName);
+}
+
+/** Returns who is asked to decide for `member`. It is empty for an admin who decides alone. */
+export async function listApprovers(context, member) {
+  const approver = await findApprover(context, member);
+  return approver ? [approver] : listOtherAdmins(context, member);
+}
+
+/** Excludes the caller's own row, unless nobody else could decide for the caller. */
+function buildSelfFilter({ actor }) {
+  return or(ne(members.id, actor.id), isSoleAuthority);
+}
+
+/** Returns the condition on `members` that selects those whose requests the caller may decide. */
+export function buildDecisionFilter(context) {
+  const decidesForAll = getPermissionScope(context.actor, 'requests.decide') === 'all';
+  return and(
+    buildScopeFilter(context, 'requests.decide'),
+    decidesForAll ? buildSelfFilter(context) : eq(approverId, context.actor.id),
+  );
+}
+
+/** Returns the condition on `members` that selects those whose punches the caller may review. */
+export function buildReviewFilter(context) {
+  return and(buildScopeFilter(context, 'team.manage'), buildSelfFilter(context));
+}
+
+async function matchesFilter({ db }, member, filter) {
+  return (await db.$count(members, and(eq(members.id, member.id), filter))) === 1;
+}
+
+export function hasDecisionPermission(context, member) {
+  return matchesFilter(context, member, buildDecisionFilter(context));
+}
+
+export function hasReviewPermission(context, member) {
+  return matchesFilter(context, member, buildReviewFilter(context));
+}
+
+export async function assertDecisionPermission(context, member) {
+  if (!(await hasDecisionPermission(context, member))) {
+    throw new ForbiddenError('forbidden', `The caller may not decide for member ${member.id}.`);
+  }
+}
+
+export async function assertReviewPermission(context, member) {
+  if (!(await hasReviewPermission(context, member))) {
+    throw new ForbiddenError('forbidden', `The caller may not review member ${member.id}.`);
+  }
+}

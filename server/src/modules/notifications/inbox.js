@@ -1,0 +1,33 @@
+import { and, eq, isNull } from 'drizzle-orm';
+import { selectPage } from '../../db/pagination.js';
+import { publishPrivateChange } from '../../realtime/events.js';
+import { notifications } from './tables.js';
+
+function buildInboxFilter({ org, actor }) {
+  return and(eq(notifications.orgId, org.id), eq(notifications.memberId, actor.id));
+}
+
+function buildUnreadFilter(context) {
+  return and(buildInboxFilter(context), isNull(notifications.readAt));
+}
+
+export function listNotifications(context, page) {
+  return selectPage(context.db.select().from(notifications), {
+    where: buildInboxFilter(context),
+    sortKey: { createdAt: notifications.createdAt, id: notifications.id },
+    descending: true,
+    page,
+  });
+}
+
+export function countUnreadNotifications(context) {
+  return context.db.$count(notifications, buildUnreadFilter(context));
+}
+
+export async function markNotificationsRead(context, { id }) {
+  await context.db
+    .update(notifications)
+    .set({ readAt: context.clock.now() })
+    .where(and(buildUnreadFilter(context), id ? eq(notifications.id, id) : undefined));
+  publishPrivateChange(context, [context.actor.id], ['notifications']);
+}

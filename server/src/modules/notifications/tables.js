@@ -1,0 +1,28 @@
+import { NOTIFICATION_CATEGORIES } from '@hourwell/domain/notifications/schemas';
+import { isNull } from 'drizzle-orm';
+import { index, pgEnum, pgTable, text } from 'drizzle-orm/pg-core';
+import { defineIdColumn, defineInstantColumn } from '../../db/columns.js';
+import { defineMemberIdColumn } from '../members/tables.js';
+import { defineOrgIdColumn } from '../orgs/tables.js';
+
+export const notificationCategory = pgEnum('notification_category', NOTIFICATION_CATEGORIES);
+
+export const notifications = pgTable(
+  'notifications',
+  {
+    id: defineIdColumn(),
+    orgId: defineOrgIdColumn(),
+    memberId: defineMemberIdColumn().notNull(),
+    category: notificationCategory().notNull(),
+    title: text().notNull(),
+    body: text().notNull(),
+    // The app path that the notification opens.
+    link: text().notNull(),
+    createdAt: defineInstantColumn().notNull(),
+    readAt: defineInstantColumn(),
+  },
+  table => [
+    index().on(table.memberId, table.createdAt, table.id),
+    index('notifications_unread_index').on(table.memberId).where(isNull(table.readAt)),
+  ],
+);

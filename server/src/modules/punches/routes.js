@@ -1,0 +1,20 @@
+import { tapSchema } from '@hourwell/domain/punches/schemas';
+import { memberRangeQuerySchema } from '@hourwell/domain/schemas';
+import { Router } from 'express';
+import { getPunchState, listPunches } from './lookup.js';
+import { recordTap } from './recording.js';
+
+export const punchesRouter = Router();
+
+punchesRouter.post('/punches', async (req, res) => {
+  const { punch, isCreated } = await recordTap(req.context, tapSchema.parse(req.body));
+  res.status(isCreated ? 201 : 200).json(punch);
+});
+
+punchesRouter.get('/punches', async (req, res) => {
+  res.json(await listPunches(req.context, memberRangeQuerySchema.parse(req.query)));
+});
+
+punchesRouter.get('/punch-state', async (req, res) => {
+  res.json(await getPunchState(req.context));
+});

@@ -1,0 +1,26 @@
+import { approvalsRouter } from './approvals/routes.js';
+import { sessionRouter, signInRouter } from './auth/routes.js';
+import { leaveRouter } from './leave/routes.js';
+import { leaveRequestsRouter } from './leaveRequests/routes.js';
+import { membersRouter } from './members/routes.js';
+import { notificationsRouter } from './notifications/routes.js';
+import { orgCreationRouter } from './orgs/routes.js';
+import { punchesRouter } from './punches/routes.js';
+import { timesheetsRouter } from './timesheets/routes.js';
+
+/** Routes that need no token. */
+export const publicRouters = [signInRouter];
+
+/** Routes that need a token, which may act as no member yet. */
+export const sessionRouters = [sessionRouter, orgCreationRouter];
+
+/** Routes that need a token that acts as a member. */
+export const memberRouters = [
+  punchesRouter,
+  timesheetsRouter,
+  leaveRouter,
+  leaveRequestsRouter,
+  approvalsRouter,
+  membersRouter,
+  notificationsRouter,
+];

@@ -1,0 +1,9 @@
+import { bigserial, pgTable, timestamp } from 'drizzle-orm/pg-core';
+import { defineBinaryColumn } from '../db/columns.js';
+
+/** Read and written by Socket.IO's PostgreSQL adapter, for events too large for NOTIFY. */
+export const socketIoAttachments = pgTable('socket_io_attachments', {
+  id: bigserial({ mode: 'number' }).primaryKey(),
+  createdAt: timestamp({ withTimezone: true }).defaultNow(),
+  payload: defineBinaryColumn(),
+});
