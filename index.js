@@ -1,0 +1,5 @@
+import './src/native/polyfills';
+import { nativeAdapters } from './src/native/adapters';
+import { registerApp } from './src/native/registerApp';
+
+registerApp(nativeAdapters);

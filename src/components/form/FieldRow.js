@@ -1,0 +1,22 @@
+import { Children } from 'react';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { spacing } from '../../theme/tokens';
+
+const MIN_FIELD_WIDTH = 140;
+
+/** Lays short fields side by side, and stacks them on a narrow screen or with large text. */
+export function FieldRow({ children }) {
+  const { fontScale } = useWindowDimensions();
+  const cellStyle = [styles.cell, { flexBasis: MIN_FIELD_WIDTH * fontScale }];
+
+  return (
+    <View style={styles.row}>
+      {Children.map(children, child => child && <View style={cellStyle}>{child}</View>)}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md, rowGap: spacing.lg },
+  cell: { flexGrow: 1 },
+});

@@ -1,0 +1,66 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useTranslation } from 'react-i18next';
+import { Portal } from 'react-native-paper';
+import { useViewer } from '../queries/viewer';
+import { useSessionState } from '../stores/session';
+import { navigationTheme } from '../theme/themes';
+import { colors, typography } from '../theme/tokens';
+import { linking } from './linking';
+import { listPermittedRoutes } from './routes';
+import { membershipRoutes, signInRoutes } from './routes/auth';
+import { ViewerProvider } from './ViewerProvider';
+
+const Stack = createNativeStackNavigator();
+
+const SCREEN_OPTIONS = {
+  headerTitleAlign: 'center',
+  headerBackButtonDisplayMode: 'minimal',
+  headerTintColor: colors.text,
+  headerTitleStyle: {
+    fontFamily: 'System',
+    fontSize: typography.heading.fontSize,
+    fontWeight: '600',
+  },
+};
+
+export function RootNavigator() {
+  return (
+    <ViewerProvider>
+      <StackNavigator />
+    </ViewerProvider>
+  );
+}
+
+function StackNavigator() {
+  const { t } = useTranslation();
+  const { token } = useSessionState();
+  const viewer = useViewer();
+  const authRoutes = token ? membershipRoutes : signInRoutes;
+  const routes = viewer ? listPermittedRoutes(viewer.member) : authRoutes;
+
+  return (
+    <NavigationContainer
+      theme={navigationTheme}
+      // Sign-in leaves the URL alone, so a link that needs it opens afterwards.
+      linking={viewer ? linking : undefined}
+      documentTitle={{
+        formatter: options => [options?.title, t('common.appName')].filter(Boolean).join(' · '),
+      }}
+    >
+      {/* Bottom sheets render in this host, where they can read the viewer and navigate. */}
+      <Portal.Host>
+        <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+          {routes.map(({ name, component, options }) => (
+            <Stack.Screen
+              key={name}
+              name={name}
+              component={component}
+              options={{ title: t(`screens.${name}`), ...options }}
+            />
+          ))}
+        </Stack.Navigator>
+      </Portal.Host>
+    </NavigationContainer>
+  );
+}

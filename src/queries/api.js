@@ -1,0 +1,52 @@
+// `topics` name the records that a query reads or a mutation writes. A query is refetched when a
+// mutation or a realtime event names one of its topics.
+import { onlineManager, useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
+import { ApiError } from '../services/apiClient';
+import { invalidateTopics } from '../services/queryCache';
+import { useServices } from '../services/ServicesContext';
+
+export function useApiQuery(path, { params = {}, topics, ...options }) {
+  const { api } = useServices();
+  return useQuery({
+    queryKey: [path, params],
+    queryFn: () => api.get(path, params),
+    meta: { topics },
+    ...options,
+  });
+}
+
+function mergePages({ pages }) {
+  return { ...pages[0], items: pages.flatMap(page => page.items) };
+}
+
+/** Reads a paged list. `data` is the first page's body, with the `items` of all loaded pages. */
+export function useApiList(path, { params = {}, topics, ...options }) {
+  const { api } = useServices();
+  return useInfiniteQuery({
+    queryKey: [path, params, 'pages'],
+    queryFn: ({ pageParam }) => api.get(path, { ...params, cursor: pageParam }),
+    initialPageParam: null,
+    getNextPageParam: page => page.nextCursor,
+    select: mergePages,
+    meta: { topics },
+    ...options,
+  });
+}
+
+/** `sendRequest` receives the API client and the mutation's input. */
+export function useApiMutation(sendRequest, { topics = [], ...options } = {}) {
+  const { api, queryClient } = useServices();
+  return useMutation({
+    mutationFn(input) {
+      if (!onlineManager.isOnline()) {
+        throw new ApiError({ code: 'offline' });
+      }
+      return sendRequest(api, input);
+    },
+    // A refusal often means that the cached data is outdated, so failures refetch too.
+    onSettled() {
+      invalidateTopics(queryClient, topics);
+    },
+    ...options,
+  });
+}

@@ -1,0 +1,5 @@
+import { useApiQuery } from './api';
+
+export function useTimesheet(memberId, range) {
+  return useApiQuery(`/timesheets/${memberId}`, { params: range, topics: ['punches'] });
+}

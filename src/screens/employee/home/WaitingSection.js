@@ -1,0 +1,13 @@
+import { useTranslation } from 'react-i18next';
+import { ListSection } from '../../../components/ListSection';
+import { ApprovalsMenuItem } from '../../manager/approvals/ApprovalsMenuItem';
+
+export function WaitingSection() {
+  const { t } = useTranslation();
+
+  return (
+    <ListSection title={t('home.waiting')}>
+      <ApprovalsMenuItem />
+    </ListSection>
+  );
+}

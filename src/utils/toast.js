@@ -1,0 +1,10 @@
+import Toast from 'react-native-toast-message';
+import { getErrorText } from '../i18n/errorText';
+
+export function showToast(text) {
+  Toast.show({ type: 'success', text1: text });
+}
+
+export function showErrorToast(error) {
+  Toast.show({ type: 'error', text1: getErrorText(error) });
+}

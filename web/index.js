@@ -1,0 +1,4 @@
+import { browserAdapters } from './adapters';
+import { mountApp } from './mountApp';
+
+mountApp(browserAdapters);

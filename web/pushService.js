@@ -1,0 +1,6 @@
+/** The browser shows notifications in the app's own list, which needs no token or permission. */
+export const pushService = {
+  register: async () => null,
+  permission: async () => 'unavailable',
+  onMessage: () => () => {},
+};
