@@ -1,0 +1,55 @@
+import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
+import axios, { AxiosError } from 'axios';
+import { TextInput } from 'react-native';
+import { io } from 'socket.io-client';
+import { createFakePush } from '../../../dev/fakePush';
+import { createMemoryStorage } from './memoryStorage';
+
+function DateTimeDialog({ label, onChange }) {
+  return <TextInput aria-label={`${label} picker`} onChangeText={onChange} />;
+}
+
+/** Returns a simulated phone. Its storage outlives an app that is launched on it. */
+export function createPhone(server, adapterOverrides) {
+  const connectivityListeners = new Set();
+  const sendWithFetch = axios.getAdapter('fetch');
+  let isOnline = true;
+
+  const adapters = {
+    apiUrl: server.url,
+    httpAdapter: config =>
+      isOnline
+        ? sendWithFetch(config)
+        : Promise.reject(new AxiosError('Network Error', AxiosError.ERR_NETWORK)),
+    createSocket: io,
+    subscribeToConnectivity(listener) {
+      connectivityListeners.add(listener);
+      listener(isOnline);
+      return () => connectivityListeners.delete(listener);
+    },
+    clock: server.clock,
+    device: { timezone: 'UTC', currency: 'USD', weekStart: 1, uses24HourClock: true },
+    keystore: createMemoryStorage(),
+    cacheStorage: createMemoryStorage(),
+    queueStorage: createMemoryStorage(),
+    push: createFakePush(),
+    files: { pickFile: jest.fn(), shareDownload: jest.fn(), shareViewImage: jest.fn() },
+    DateTimeDialog,
+    SheetTextInput: BottomSheetTextInput,
+    ...adapterOverrides,
+  };
+
+  const sharedFiles = [];
+  adapters.files.shareDownload.mockImplementation(async ({ url, headers, fileName }) => {
+    const response = await fetch(url, { headers });
+    sharedFiles.push({ fileName, text: await response.text() });
+    return response.status;
+  });
+
+  function setOnline(value) {
+    isOnline = value;
+    connectivityListeners.forEach(listener => listener(value));
+  }
+
+  return { adapters, sharedFiles, setOnline };
+}
