@@ -2,16 +2,22 @@ import { eq, sql } from 'drizzle-orm';
 import { runTransaction } from '../../server/src/db/transaction.js';
 import { members } from '../../server/src/modules/members/tables.js';
 import { createDemoCompany } from './company.js';
+import { addDemoCorrections } from './corrections.js';
 import { addDemoLeaveRequests } from './leaveRequests.js';
 import { addDemoLeaveTypes } from './leaveTypes.js';
+import { addDemoMessages } from './messages.js';
 import { markOldNotificationsRead } from './notifications.js';
 import { DEMO_PEOPLE } from './people.js';
 import { addDemoPunches } from './punches.js';
+import { addDemoShifts } from './shifts.js';
 
 const DEMO_STEPS = [
   addDemoLeaveTypes,
+  addDemoShifts,
   addDemoLeaveRequests,
   addDemoPunches,
+  addDemoCorrections,
+  addDemoMessages,
   markOldNotificationsRead,
 ];
 

@@ -1,11 +1,18 @@
 import { approvalsRouter } from './approvals/routes.js';
+import { attendanceRouter } from './attendance/routes.js';
 import { sessionRouter, signInRouter } from './auth/routes.js';
+import { deviceTokensRouter } from './deviceTokens/routes.js';
+import { holidaysRouter } from './holidays/routes.js';
 import { leaveRouter } from './leave/routes.js';
 import { leaveRequestsRouter } from './leaveRequests/routes.js';
 import { membersRouter } from './members/routes.js';
+import { messagesRouter } from './messages/routes.js';
 import { notificationsRouter } from './notifications/routes.js';
-import { orgCreationRouter } from './orgs/routes.js';
+import { orgCreationRouter, orgsRouter } from './orgs/routes.js';
 import { punchesRouter } from './punches/routes.js';
+import { punchReviewsRouter } from './punchReviews/routes.js';
+import { requestsRouter } from './requests/routes.js';
+import { shiftsRouter } from './shifts/routes.js';
 import { timesheetsRouter } from './timesheets/routes.js';
 
 /** Routes that need no token. */
@@ -21,6 +28,14 @@ export const memberRouters = [
   leaveRouter,
   leaveRequestsRouter,
   approvalsRouter,
+  attendanceRouter,
+  punchReviewsRouter,
+  requestsRouter,
+  shiftsRouter,
+  holidaysRouter,
+  messagesRouter,
+  deviceTokensRouter,
   membersRouter,
+  orgsRouter,
   notificationsRouter,
 ];

@@ -1,11 +1,16 @@
 import auth from './auth.json';
 import common from './common.json';
+import corrections from './corrections.json';
 import home from './home.json';
 import leave from './leave.json';
 import leaveRequests from './leaveRequests.json';
 import members from './members.json';
+import messages from './messages.json';
 import notifications from './notifications.json';
 import punches from './punches.json';
+import requests from './requests.json';
+import schedule from './schedule.json';
+import settings from './settings.json';
 import timesheets from './timesheets.json';
 
 export const stringBundles = [
@@ -18,4 +23,9 @@ export const stringBundles = [
   notifications,
   punches,
   timesheets,
+  corrections,
+  requests,
+  schedule,
+  messages,
+  settings,
 ];

@@ -1,9 +1,14 @@
 import { hasPermission } from '@hourwell/domain/permissions';
+import { correctionRoutes } from './corrections';
 import { homeRoutes } from './home';
 import { leaveRoutes } from './leave';
 import { leaveRequestRoutes } from './leaveRequests';
 import { staffRoutes } from './members';
+import { messageRoutes } from './messages';
 import { punchRoutes } from './punches';
+import { requestRoutes } from './requests';
+import { scheduleRoutes } from './schedule';
+import { settingsRoutes } from './settings';
 import { timesheetRoutes } from './timesheets';
 
 /**
@@ -17,6 +22,11 @@ export const memberRoutes = [
   ...leaveRoutes,
   ...leaveRequestRoutes,
   ...staffRoutes,
+  ...correctionRoutes,
+  ...requestRoutes,
+  ...scheduleRoutes,
+  ...messageRoutes,
+  ...settingsRoutes,
 ];
 
 export function listPermittedRoutes(member) {

@@ -1,6 +1,6 @@
 import { NOTIFICATION_CATEGORIES } from '@hourwell/domain/notifications/schemas';
 import { isNull } from 'drizzle-orm';
-import { index, pgEnum, pgTable, text } from 'drizzle-orm/pg-core';
+import { boolean, index, pgEnum, pgTable, text } from 'drizzle-orm/pg-core';
 import { defineIdColumn, defineInstantColumn } from '../../db/columns.js';
 import { defineMemberIdColumn } from '../members/tables.js';
 import { defineOrgIdColumn } from '../orgs/tables.js';
@@ -18,6 +18,8 @@ export const notifications = pgTable(
     body: text().notNull(),
     // The app path that the notification opens.
     link: text().notNull(),
+    // Whether the phone also shows it as a system notification, by the member's toggles.
+    shouldAlert: boolean().notNull().default(true),
     createdAt: defineInstantColumn().notNull(),
     readAt: defineInstantColumn(),
   },

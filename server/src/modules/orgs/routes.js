@@ -8,3 +8,5 @@ orgCreationRouter.post('/orgs', async (req, res) => {
   const input = orgCreationSchema.parse(req.body);
   res.status(201).json(await createOrg(req.context, input));
 });
+
+export const orgsRouter = Router();

@@ -1,35 +1,36 @@
 import { useTranslation } from 'react-i18next';
-import { ListItem } from '../../../components/ListItem';
 import { ListSection } from '../../../components/ListSection';
 import { MenuItem } from '../../../components/MenuItem';
-import { useSignOut } from '../../../queries/auth';
 import { useHasPermission } from '../../../queries/viewer';
 
 export function HomeMenu() {
   const { t } = useTranslation();
   const canManageTeam = useHasPermission('team.manage');
-  const signOut = useSignOut();
 
   return (
     <>
+      {canManageTeam ? (
+        <ListSection title={t('home.team')}>
+          <MenuItem routeName="Attendance" icon="user-check" />
+          <MenuItem routeName="TeamTimesheets" icon="clipboard" />
+          <MenuItem routeName="TeamBalances" icon="layers" />
+          <MenuItem routeName="InviteMember" icon="user-plus" />
+        </ListSection>
+      ) : null}
       <ListSection title={t('home.work')}>
         <MenuItem routeName="Punch" icon="clock" />
         <MenuItem routeName="Timesheet" icon="list" />
+        <MenuItem routeName="Schedule" icon="grid" />
+        <MenuItem routeName="Requests" icon="repeat" />
       </ListSection>
       <ListSection title={t('home.leave')}>
         <MenuItem routeName="ApplyLeave" icon="plus-circle" />
         <MenuItem routeName="MyLeave" icon="sun" />
+        <MenuItem routeName="LeaveCalendar" icon="calendar" />
+        <MenuItem routeName="LeavePolicy" icon="book-open" />
       </ListSection>
-      {canManageTeam ? (
-        <ListSection title={t('home.team')}>
-          <MenuItem routeName="Attendance" icon="user-check" />
-          <MenuItem routeName="InviteMember" icon="user-plus" />
-          <MenuItem routeName="NewLeaveType" icon="tag" />
-          <MenuItem routeName="AdjustBalance" icon="sliders" />
-        </ListSection>
-      ) : null}
       <ListSection title={t('home.account')}>
-        <ListItem icon="log-out" title={t('auth.signOut')} hasChevron={false} onPress={signOut} />
+        <MenuItem routeName="Settings" icon="settings" />
       </ListSection>
     </>
   );

@@ -1,9 +1,11 @@
+import { ListSection } from '../../../components/ListSection';
 import { Page } from '../../../components/Page';
 import { StaleDataCallout } from '../../../components/StaleDataCallout';
 import { TopBar } from '../../../components/TopBar';
 import { usePunchState } from '../../../queries/punches';
 import { useHasPermission } from '../../../queries/viewer';
 import { BalancesSection } from '../balances/BalancesSection';
+import { MessagesMenuItem } from '../messages/MessagesMenuItem';
 import { NotificationBell } from '../notifications/NotificationBell';
 import { PunchPanel } from '../punch/PunchPanel';
 import { Greeting } from './Greeting';
@@ -27,6 +29,9 @@ export function HomeScreen() {
         {canManageOrg ? <SetupSection /> : null}
         {canDecide ? <WaitingSection /> : null}
         <PunchPanel />
+        <ListSection>
+          <MessagesMenuItem />
+        </ListSection>
         <BalancesSection />
         <HomeMenu />
       </Page>

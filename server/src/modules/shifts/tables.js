@@ -1,0 +1,28 @@
+import { sql } from 'drizzle-orm';
+import { check, index, integer, pgEnum, pgTable, text } from 'drizzle-orm/pg-core';
+import { defineIdColumn, defineInstantColumn } from '../../db/columns.js';
+import { defineMemberIdColumn } from '../members/tables.js';
+import { defineOrgIdColumn } from '../orgs/tables.js';
+
+export const shiftState = pgEnum('shift_state', ['draft', 'published']);
+
+/** The migration `exclusion_constraints` keeps one member's shifts from overlapping. */
+export const shifts = pgTable(
+  'shifts',
+  {
+    id: defineIdColumn(),
+    orgId: defineOrgIdColumn(),
+    memberId: defineMemberIdColumn().notNull(),
+    start: defineInstantColumn().notNull(),
+    end: defineInstantColumn().notNull(),
+    breakMin: integer().notNull(),
+    label: text().notNull(),
+    weekKey: text().notNull(),
+    state: shiftState().notNull().default('draft'),
+  },
+  table => [
+    index().on(table.memberId, table.start),
+    index().on(table.orgId, table.start, table.id),
+    check('shifts_order_check', sql`"end" > start`),
+  ],
+);

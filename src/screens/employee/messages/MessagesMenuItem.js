@@ -1,0 +1,5 @@
+import { MenuItem } from '../../../components/MenuItem';
+
+export function MessagesMenuItem() {
+  return <MenuItem routeName="Messages" icon="message-square" />;
+}
