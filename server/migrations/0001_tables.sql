@@ -5,10 +5,13 @@ CREATE TYPE "public"."member_role" AS ENUM('employee', 'manager', 'hod', 'admin'
 CREATE TYPE "public"."member_status" AS ENUM('invited', 'active', 'inactive');--> statement-breakpoint
 CREATE TYPE "public"."pay_type" AS ENUM('hourly', 'salaried');--> statement-breakpoint
 CREATE TYPE "public"."notification_category" AS ENUM('punches', 'leave', 'schedule', 'pay', 'reports', 'messages');--> statement-breakpoint
+CREATE TYPE "public"."conflict_state" AS ENUM('pending', 'resolved', 'dismissed');--> statement-breakpoint
 CREATE TYPE "public"."punch_source" AS ENUM('app', 'correction');--> statement-breakpoint
 CREATE TYPE "public"."punch_status" AS ENUM('open', 'closed', 'corrected', 'voided');--> statement-breakpoint
+CREATE TYPE "public"."revision_action" AS ENUM('use_device_time', 'keep_server_time', 'add', 'edit', 'close', 'void');--> statement-breakpoint
 CREATE TYPE "public"."tap_flag" AS ENUM('clock_skew', 'late_sync');--> statement-breakpoint
 CREATE TYPE "public"."tap_kind" AS ENUM('in', 'out');--> statement-breakpoint
+CREATE TYPE "public"."request_kind" AS ENUM('swap', 'change', 'punchCorrection');--> statement-breakpoint
 CREATE TYPE "public"."shift_state" AS ENUM('draft', 'published');--> statement-breakpoint
 CREATE TABLE "rate_limits" (
 	"key" text PRIMARY KEY NOT NULL,
@@ -30,6 +33,14 @@ CREATE TABLE "sign_in_codes" (
 	"code_hash" text NOT NULL,
 	"attempt_count" integer NOT NULL,
 	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "device_tokens" (
+	"token" text PRIMARY KEY NOT NULL,
+	"org_id" uuid NOT NULL,
+	"member_id" uuid NOT NULL,
+	"session_id" uuid NOT NULL,
+	"platform" text NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "holidays" (
@@ -163,6 +174,22 @@ CREATE TABLE "orgs" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "punch_revisions" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"org_id" uuid NOT NULL,
+	"punch_id" uuid NOT NULL,
+	"action" "revision_action" NOT NULL,
+	"previous_in_at" timestamp (3) with time zone,
+	"previous_out_at" timestamp (3) with time zone,
+	"in_at" timestamp (3) with time zone NOT NULL,
+	"out_at" timestamp (3) with time zone,
+	"reason" text DEFAULT '' NOT NULL,
+	"request_id" uuid,
+	"actor_id" uuid NOT NULL,
+	"is_self_reviewed" boolean NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "punches" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"org_id" uuid NOT NULL,
@@ -174,6 +201,7 @@ CREATE TABLE "punches" (
 	"in_flag" "tap_flag",
 	"out_flag" "tap_flag",
 	"is_length_reviewed" boolean DEFAULT false NOT NULL,
+	"is_long_session_notified" boolean DEFAULT false NOT NULL,
 	"note" text DEFAULT '' NOT NULL,
 	"source" "punch_source" NOT NULL,
 	"status" "punch_status" NOT NULL,
@@ -191,7 +219,26 @@ CREATE TABLE "taps" (
 	"device_time" timestamp (3) with time zone NOT NULL,
 	"received_at" timestamp (3) with time zone NOT NULL,
 	"queued_ms" bigint NOT NULL,
-	"note" text NOT NULL
+	"note" text NOT NULL,
+	"conflict_state" "conflict_state",
+	"reviewer_id" uuid,
+	"reviewed_at" timestamp (3) with time zone,
+	"review_comment" text
+);
+--> statement-breakpoint
+CREATE TABLE "requests" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"org_id" uuid NOT NULL,
+	"member_id" uuid NOT NULL,
+	"reason" text DEFAULT '' NOT NULL,
+	"state" "request_state" DEFAULT 'pending' NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"decider_id" uuid,
+	"decided_at" timestamp (3) with time zone,
+	"comment" text DEFAULT '' NOT NULL,
+	"kind" "request_kind" NOT NULL,
+	"payload" jsonb NOT NULL,
+	"date" date NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "shifts" (
@@ -215,6 +262,9 @@ CREATE TABLE "socket_io_attachments" (
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "device_tokens" ADD CONSTRAINT "device_tokens_org_id_orgs_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."orgs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "device_tokens" ADD CONSTRAINT "device_tokens_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "device_tokens" ADD CONSTRAINT "device_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "holidays" ADD CONSTRAINT "holidays_org_id_orgs_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."orgs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "leave_types" ADD CONSTRAINT "leave_types_org_id_orgs_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."orgs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ledger_entries" ADD CONSTRAINT "ledger_entries_org_id_orgs_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."orgs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -237,15 +287,24 @@ ALTER TABLE "teams" ADD CONSTRAINT "teams_org_id_orgs_id_fk" FOREIGN KEY ("org_i
 ALTER TABLE "teams" ADD CONSTRAINT "teams_manager_id_members_id_fk" FOREIGN KEY ("manager_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_org_id_orgs_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."orgs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "punch_revisions" ADD CONSTRAINT "punch_revisions_org_id_orgs_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."orgs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "punch_revisions" ADD CONSTRAINT "punch_revisions_punch_id_punches_id_fk" FOREIGN KEY ("punch_id") REFERENCES "public"."punches"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "punch_revisions" ADD CONSTRAINT "punch_revisions_request_id_requests_id_fk" FOREIGN KEY ("request_id") REFERENCES "public"."requests"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "punch_revisions" ADD CONSTRAINT "punch_revisions_actor_id_members_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "punches" ADD CONSTRAINT "punches_org_id_orgs_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."orgs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "punches" ADD CONSTRAINT "punches_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "taps" ADD CONSTRAINT "taps_org_id_orgs_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."orgs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "taps" ADD CONSTRAINT "taps_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "taps" ADD CONSTRAINT "taps_punch_id_punches_id_fk" FOREIGN KEY ("punch_id") REFERENCES "public"."punches"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "taps" ADD CONSTRAINT "taps_reviewer_id_members_id_fk" FOREIGN KEY ("reviewer_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "requests" ADD CONSTRAINT "requests_org_id_orgs_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."orgs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "requests" ADD CONSTRAINT "requests_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "requests" ADD CONSTRAINT "requests_decider_id_members_id_fk" FOREIGN KEY ("decider_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shifts" ADD CONSTRAINT "shifts_org_id_orgs_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."orgs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shifts" ADD CONSTRAINT "shifts_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_member_id_index" ON "sessions" USING btree ("member_id");--> statement-breakpoint
+CREATE INDEX "device_tokens_session_id_index" ON "device_tokens" USING btree ("session_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "holidays_org_id_date_index" ON "holidays" USING btree ("org_id","date");--> statement-breakpoint
 CREATE UNIQUE INDEX "leave_types_name_index" ON "leave_types" USING btree ("org_id",lower(name));--> statement-breakpoint
 CREATE INDEX "ledger_entries_member_id_leave_type_id_date_index" ON "ledger_entries" USING btree ("member_id","leave_type_id","date");--> statement-breakpoint
@@ -262,9 +321,16 @@ CREATE INDEX "teams_org_id_name_index" ON "teams" USING btree ("org_id","name");
 CREATE INDEX "teams_manager_id_index" ON "teams" USING btree ("manager_id");--> statement-breakpoint
 CREATE INDEX "notifications_member_id_created_at_id_index" ON "notifications" USING btree ("member_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "notifications_unread_index" ON "notifications" USING btree ("member_id") WHERE "notifications"."read_at" is null;--> statement-breakpoint
+CREATE INDEX "punch_revisions_punch_id_index" ON "punch_revisions" USING btree ("punch_id");--> statement-breakpoint
+CREATE INDEX "punch_revisions_org_id_created_at_index" ON "punch_revisions" USING btree ("org_id","created_at");--> statement-breakpoint
 CREATE INDEX "punches_member_id_in_at_index" ON "punches" USING btree ("member_id","in_at");--> statement-breakpoint
 CREATE INDEX "punches_org_id_in_at_id_index" ON "punches" USING btree ("org_id","in_at","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "punches_one_open_index" ON "punches" USING btree ("member_id") WHERE status = 'open';--> statement-breakpoint
+CREATE INDEX "punches_review_index" ON "punches" USING btree ("org_id","member_id") WHERE (in_flag is not null or out_flag is not null or (not is_length_reviewed and (out_at is null or out_at - in_at > interval '57600000 ms')));--> statement-breakpoint
 CREATE UNIQUE INDEX "taps_member_id_client_id_index" ON "taps" USING btree ("member_id","client_id");--> statement-breakpoint
+CREATE INDEX "taps_conflict_index" ON "taps" USING btree ("org_id","conflict_state","member_id") WHERE conflict_state is not null;--> statement-breakpoint
+CREATE INDEX "requests_member_id_created_at_id_index" ON "requests" USING btree ("member_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "requests_org_id_created_at_id_index" ON "requests" USING btree ("org_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "requests_org_id_state_date_index" ON "requests" USING btree ("org_id","state","date");--> statement-breakpoint
 CREATE INDEX "shifts_member_id_start_index" ON "shifts" USING btree ("member_id","start");--> statement-breakpoint
 CREATE INDEX "shifts_org_id_start_id_index" ON "shifts" USING btree ("org_id","start","id");

@@ -27,3 +27,13 @@ export function getProposedTimes(punch) {
     outAt: punch.outFlag ? punch.deviceOutAt : punch.outAt,
   };
 }
+
+export function hasTapFlag({ inFlag, outFlag }) {
+  return Boolean(inFlag || outFlag);
+}
+
+/** A late sync can be accepted in bulk, unless the other end of the punch has a clock skew. */
+export function isBulkAcceptable({ inFlag, outFlag }) {
+  const tapFlags = [inFlag, outFlag];
+  return tapFlags.includes('late_sync') && !tapFlags.includes('clock_skew');
+}

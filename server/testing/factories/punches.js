@@ -22,3 +22,32 @@ export async function createPunch(server, member, inAt, outAt) {
   await sendTapAt(server, member, 'in', inAt);
   return sendTapAt(server, member, 'out', outAt);
 }
+
+/** Sends a tap that has waited in the queue from `deviceTime` until the server's current time. */
+export function sendDelayedTap(server, member, kind, deviceTime, tapFields) {
+  const queuedMs = server.clock.now() - new Date(deviceTime);
+  return sendTap(member, kind, { deviceTime, queuedMs, ...tapFields });
+}
+
+/** Records a punch whose two taps both arrive at the server's current time. */
+export async function createOfflinePunch(server, member, inAt, outAt) {
+  await getBody(sendDelayedTap(server, member, 'in', inAt));
+  return getBody(sendDelayedTap(server, member, 'out', outAt));
+}
+
+export function reviewPunch(reviewer, punch, resolution = 'use_device_time') {
+  return reviewer.post(`/punches/${punch.id}/review`, { resolution });
+}
+
+export function correctPunch(reviewer, member, payload, correctionFields) {
+  return reviewer.post('/punch-corrections', {
+    memberId: member.id,
+    reason: 'Checked the door log',
+    payload,
+    ...correctionFields,
+  });
+}
+
+export function requestCorrection(member, payload, reason = 'My phone was flat') {
+  return member.post('/requests', { kind: 'punchCorrection', reason, payload });
+}

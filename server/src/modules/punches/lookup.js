@@ -1,13 +1,40 @@
-import { getPunchFlags } from '@hourwell/domain/punches/flags';
+import { LONG_SESSION_MS, getPunchFlags } from '@hourwell/domain/punches/flags';
 import { getInstantRange } from '@hourwell/domain/time';
-import { and, eq, getTableColumns, gte, lt, ne } from 'drizzle-orm';
+import { and, eq, getTableColumns, gte, isNotNull, lt, ne, or } from 'drizzle-orm';
+import { matchAny } from '../../db/filters.js';
 import { selectPage } from '../../db/pagination.js';
+import { requireRecord } from '../../errors.js';
 import { buildListFilter } from '../members/access.js';
 import { members } from '../members/tables.js';
-import { punches } from './tables.js';
+import { punches, reviewCandidateFilter } from './tables.js';
 
 export function serializePunch({ clock }, punch) {
   return { ...punch, flags: getPunchFlags(punch, clock.now()) };
+}
+
+/** Returns the condition on `punches` for which `getPunchFlags` is not empty. It is indexed. */
+export function buildUnreviewedFlagFilter({ clock, org }) {
+  const longSessionStart = new Date(clock.now() - LONG_SESSION_MS);
+  return and(
+    eq(punches.orgId, org.id),
+    reviewCandidateFilter,
+    or(isNotNull(punches.outAt), isNotNull(punches.inFlag), lt(punches.inAt, longSessionStart)),
+  );
+}
+
+/** Returns the punches in the order of `punchIds`, or throws 404. Checks no permission. */
+export async function getPunches({ db, org }, punchIds) {
+  const rows = await db
+    .select()
+    .from(punches)
+    .where(and(eq(punches.orgId, org.id), matchAny(punches.id, punchIds)));
+  const punchById = new Map(rows.map(punch => [punch.id, punch]));
+  return punchIds.map(id => requireRecord(punchById.get(id), 'Punch', id));
+}
+
+export async function getPunch(context, punchId) {
+  const [punch] = await getPunches(context, [punchId]);
+  return punch;
 }
 
 export async function findOpenPunch({ db, org }, memberId) {

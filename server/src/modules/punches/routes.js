@@ -1,6 +1,7 @@
-import { tapSchema } from '@hourwell/domain/punches/schemas';
+import { conflictQuerySchema, tapSchema } from '@hourwell/domain/punches/schemas';
 import { memberRangeQuerySchema } from '@hourwell/domain/schemas';
 import { Router } from 'express';
+import { listConflicts } from './conflicts.js';
 import { getPunchState, listPunches } from './lookup.js';
 import { recordTap } from './recording.js';
 
@@ -17,4 +18,8 @@ punchesRouter.get('/punches', async (req, res) => {
 
 punchesRouter.get('/punch-state', async (req, res) => {
   res.json(await getPunchState(req.context));
+});
+
+punchesRouter.get('/punch-conflicts', async (req, res) => {
+  res.json(await listConflicts(req.context, conflictQuerySchema.parse(req.query)));
 });
