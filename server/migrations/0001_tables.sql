@@ -1,9 +1,11 @@
 CREATE TYPE "public"."request_state" AS ENUM('pending', 'approved', 'denied', 'cancelled');--> statement-breakpoint
 CREATE TYPE "public"."ledger_entry_kind" AS ENUM('adjustment', 'request', 'approval', 'denial', 'cancellation', 'shortening', 'recount');--> statement-breakpoint
 CREATE TYPE "public"."half_day_part" AS ENUM('am', 'pm');--> statement-breakpoint
+CREATE TYPE "public"."leave_event_kind" AS ENUM('submitted', 'recorded', 'approved', 'denied', 'cancelled', 'shortened', 'recounted');--> statement-breakpoint
 CREATE TYPE "public"."member_role" AS ENUM('employee', 'manager', 'hod', 'admin');--> statement-breakpoint
 CREATE TYPE "public"."member_status" AS ENUM('invited', 'active', 'inactive');--> statement-breakpoint
 CREATE TYPE "public"."pay_type" AS ENUM('hourly', 'salaried');--> statement-breakpoint
+CREATE TYPE "public"."message_audience" AS ENUM('direct', 'team', 'all');--> statement-breakpoint
 CREATE TYPE "public"."notification_category" AS ENUM('punches', 'leave', 'schedule', 'pay', 'reports', 'messages');--> statement-breakpoint
 CREATE TYPE "public"."conflict_state" AS ENUM('pending', 'resolved', 'dismissed');--> statement-breakpoint
 CREATE TYPE "public"."punch_source" AS ENUM('app', 'correction');--> statement-breakpoint
@@ -88,6 +90,17 @@ CREATE TABLE "leave_dates" (
 	CONSTRAINT "leave_dates_leave_request_id_date_pk" PRIMARY KEY("leave_request_id","date")
 );
 --> statement-breakpoint
+CREATE TABLE "leave_events" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"org_id" uuid NOT NULL,
+	"leave_request_id" uuid NOT NULL,
+	"kind" "leave_event_kind" NOT NULL,
+	"days" numeric(4, 1) NOT NULL,
+	"comment" text DEFAULT '' NOT NULL,
+	"actor_id" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "leave_requests" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"org_id" uuid NOT NULL,
@@ -103,7 +116,15 @@ CREATE TABLE "leave_requests" (
 	"end_date" date NOT NULL,
 	"half_day" boolean NOT NULL,
 	"half_day_part" "half_day_part",
-	"days" numeric(4, 1) NOT NULL
+	"days" numeric(4, 1) NOT NULL,
+	"reminded_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "leave_work_patterns" (
+	"leave_request_id" uuid PRIMARY KEY NOT NULL,
+	"org_id" uuid NOT NULL,
+	"shift_dates" jsonb NOT NULL,
+	"weekday_periods" jsonb NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "members" (
@@ -146,6 +167,48 @@ CREATE TABLE "users" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"email" text NOT NULL,
 	CONSTRAINT "users_email_unique" UNIQUE("email")
+);
+--> statement-breakpoint
+CREATE TABLE "messages" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"org_id" uuid NOT NULL,
+	"thread_id" uuid NOT NULL,
+	"sequence_number" integer NOT NULL,
+	"audience" "message_audience" NOT NULL,
+	"target_id" uuid,
+	"sender_id" uuid NOT NULL,
+	"body" text NOT NULL,
+	"sent_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "thread_markers" (
+	"org_id" uuid NOT NULL,
+	"thread_id" uuid NOT NULL,
+	"member_id" uuid NOT NULL,
+	"last_read_number" integer DEFAULT 0 NOT NULL,
+	"last_emailed_number" integer DEFAULT 0 NOT NULL,
+	"emailed_at" timestamp (3) with time zone,
+	CONSTRAINT "thread_markers_thread_id_member_id_pk" PRIMARY KEY("thread_id","member_id")
+);
+--> statement-breakpoint
+CREATE TABLE "threads" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"org_id" uuid NOT NULL,
+	"audience" "message_audience" NOT NULL,
+	"target_id" uuid,
+	"author_id" uuid NOT NULL,
+	"excerpt" text NOT NULL,
+	"message_count" integer DEFAULT 0 NOT NULL,
+	"last_sent_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "notification_preferences" (
+	"org_id" uuid NOT NULL,
+	"member_id" uuid NOT NULL,
+	"category" "notification_category" NOT NULL,
+	"is_email_enabled" boolean DEFAULT true NOT NULL,
+	"is_alert_enabled" boolean DEFAULT true NOT NULL,
+	CONSTRAINT "notification_preferences_member_id_category_pk" PRIMARY KEY("member_id","category")
 );
 --> statement-breakpoint
 CREATE TABLE "notifications" (
@@ -275,16 +338,31 @@ ALTER TABLE "ledger_entries" ADD CONSTRAINT "ledger_entries_leave_request_id_lea
 ALTER TABLE "leave_dates" ADD CONSTRAINT "leave_dates_org_id_orgs_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."orgs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "leave_dates" ADD CONSTRAINT "leave_dates_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "leave_dates" ADD CONSTRAINT "leave_dates_leave_request_id_leave_requests_id_fk" FOREIGN KEY ("leave_request_id") REFERENCES "public"."leave_requests"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "leave_events" ADD CONSTRAINT "leave_events_org_id_orgs_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."orgs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "leave_events" ADD CONSTRAINT "leave_events_leave_request_id_leave_requests_id_fk" FOREIGN KEY ("leave_request_id") REFERENCES "public"."leave_requests"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "leave_events" ADD CONSTRAINT "leave_events_actor_id_members_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "leave_requests" ADD CONSTRAINT "leave_requests_org_id_orgs_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."orgs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "leave_requests" ADD CONSTRAINT "leave_requests_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "leave_requests" ADD CONSTRAINT "leave_requests_decider_id_members_id_fk" FOREIGN KEY ("decider_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "leave_requests" ADD CONSTRAINT "leave_requests_leave_type_id_leave_types_id_fk" FOREIGN KEY ("leave_type_id") REFERENCES "public"."leave_types"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "leave_work_patterns" ADD CONSTRAINT "leave_work_patterns_leave_request_id_leave_requests_id_fk" FOREIGN KEY ("leave_request_id") REFERENCES "public"."leave_requests"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "leave_work_patterns" ADD CONSTRAINT "leave_work_patterns_org_id_orgs_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."orgs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_org_id_orgs_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."orgs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_manager_id_members_id_fk" FOREIGN KEY ("manager_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "teams" ADD CONSTRAINT "teams_org_id_orgs_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."orgs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "teams" ADD CONSTRAINT "teams_manager_id_members_id_fk" FOREIGN KEY ("manager_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_org_id_orgs_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."orgs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_thread_id_threads_id_fk" FOREIGN KEY ("thread_id") REFERENCES "public"."threads"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_sender_id_members_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "thread_markers" ADD CONSTRAINT "thread_markers_org_id_orgs_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."orgs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "thread_markers" ADD CONSTRAINT "thread_markers_thread_id_threads_id_fk" FOREIGN KEY ("thread_id") REFERENCES "public"."threads"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "thread_markers" ADD CONSTRAINT "thread_markers_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "threads" ADD CONSTRAINT "threads_org_id_orgs_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."orgs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "threads" ADD CONSTRAINT "threads_author_id_members_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notification_preferences" ADD CONSTRAINT "notification_preferences_org_id_orgs_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."orgs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notification_preferences" ADD CONSTRAINT "notification_preferences_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_org_id_orgs_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."orgs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "punch_revisions" ADD CONSTRAINT "punch_revisions_org_id_orgs_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."orgs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -310,8 +388,11 @@ CREATE UNIQUE INDEX "leave_types_name_index" ON "leave_types" USING btree ("org_
 CREATE INDEX "ledger_entries_member_id_leave_type_id_date_index" ON "ledger_entries" USING btree ("member_id","leave_type_id","date");--> statement-breakpoint
 CREATE INDEX "leave_dates_member_id_date_index" ON "leave_dates" USING btree ("member_id","date");--> statement-breakpoint
 CREATE INDEX "leave_dates_org_id_date_index" ON "leave_dates" USING btree ("org_id","date");--> statement-breakpoint
+CREATE INDEX "leave_events_leave_request_id_index" ON "leave_events" USING btree ("leave_request_id");--> statement-breakpoint
 CREATE INDEX "leave_requests_member_id_start_date_index" ON "leave_requests" USING btree ("member_id","start_date");--> statement-breakpoint
 CREATE INDEX "leave_requests_org_id_state_start_date_index" ON "leave_requests" USING btree ("org_id","state","start_date");--> statement-breakpoint
+CREATE INDEX "leave_requests_org_id_end_date_start_date_index" ON "leave_requests" USING btree ("org_id","end_date","start_date");--> statement-breakpoint
+CREATE INDEX "leave_requests_org_id_decided_at_id_index" ON "leave_requests" USING btree ("org_id","decided_at","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "members_email_org_id_index" ON "members" USING btree ("email","org_id");--> statement-breakpoint
 CREATE INDEX "members_org_id_full_name_id_index" ON "members" USING btree ("org_id","full_name","id");--> statement-breakpoint
 CREATE INDEX "members_org_id_role_index" ON "members" USING btree ("org_id","role");--> statement-breakpoint
@@ -319,6 +400,11 @@ CREATE INDEX "members_manager_id_index" ON "members" USING btree ("manager_id");
 CREATE INDEX "members_team_id_index" ON "members" USING btree ("team_id");--> statement-breakpoint
 CREATE INDEX "teams_org_id_name_index" ON "teams" USING btree ("org_id","name");--> statement-breakpoint
 CREATE INDEX "teams_manager_id_index" ON "teams" USING btree ("manager_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "messages_thread_id_sequence_number_index" ON "messages" USING btree ("thread_id","sequence_number");--> statement-breakpoint
+CREATE INDEX "thread_markers_thread_id_last_read_number_index" ON "thread_markers" USING btree ("thread_id","last_read_number");--> statement-breakpoint
+CREATE INDEX "threads_org_id_audience_last_sent_at_index" ON "threads" USING btree ("org_id","audience","last_sent_at");--> statement-breakpoint
+CREATE INDEX "threads_author_id_index" ON "threads" USING btree ("author_id");--> statement-breakpoint
+CREATE INDEX "threads_target_id_index" ON "threads" USING btree ("target_id");--> statement-breakpoint
 CREATE INDEX "notifications_member_id_created_at_id_index" ON "notifications" USING btree ("member_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "notifications_unread_index" ON "notifications" USING btree ("member_id") WHERE "notifications"."read_at" is null;--> statement-breakpoint
 CREATE INDEX "punch_revisions_punch_id_index" ON "punch_revisions" USING btree ("punch_id");--> statement-breakpoint
