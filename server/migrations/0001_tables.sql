@@ -1,5 +1,5 @@
 CREATE TYPE "public"."request_state" AS ENUM('pending', 'approved', 'denied', 'cancelled');--> statement-breakpoint
-CREATE TYPE "public"."ledger_entry_kind" AS ENUM('adjustment', 'request', 'approval', 'denial', 'cancellation', 'shortening', 'recount');--> statement-breakpoint
+CREATE TYPE "public"."ledger_entry_kind" AS ENUM('accrual', 'expiry', 'late_expiry', 'opening', 'correction', 'adjustment', 'request', 'approval', 'denial', 'cancellation', 'shortening', 'recount');--> statement-breakpoint
 CREATE TYPE "public"."half_day_part" AS ENUM('am', 'pm');--> statement-breakpoint
 CREATE TYPE "public"."leave_event_kind" AS ENUM('submitted', 'recorded', 'approved', 'denied', 'cancelled', 'shortened', 'recounted');--> statement-breakpoint
 CREATE TYPE "public"."member_role" AS ENUM('employee', 'manager', 'hod', 'admin');--> statement-breakpoint
@@ -52,6 +52,33 @@ CREATE TABLE "holidays" (
 	"name" text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "booked_dates" (
+	"org_id" uuid NOT NULL,
+	"member_id" uuid NOT NULL,
+	"leave_type_id" uuid NOT NULL,
+	"leave_request_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"days" numeric(14, 6) NOT NULL,
+	CONSTRAINT "booked_dates_leave_request_id_date_pk" PRIMARY KEY("leave_request_id","date")
+);
+--> statement-breakpoint
+CREATE TABLE "leave_accounts" (
+	"org_id" uuid NOT NULL,
+	"member_id" uuid NOT NULL,
+	"leave_type_id" uuid NOT NULL,
+	"accrual_days_per_month" numeric(14, 6),
+	"cap_days" numeric(14, 6),
+	"settled_month" text,
+	"notified_loss_date" date,
+	CONSTRAINT "leave_accounts_member_id_leave_type_id_pk" PRIMARY KEY("member_id","leave_type_id")
+);
+--> statement-breakpoint
+CREATE TABLE "leave_policies" (
+	"org_id" uuid PRIMARY KEY NOT NULL,
+	"text" text NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "leave_types" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"org_id" uuid NOT NULL,
@@ -61,6 +88,7 @@ CREATE TABLE "leave_types" (
 	"cap_days" numeric(14, 6) NOT NULL,
 	"carry_over" boolean DEFAULT true NOT NULL,
 	"requires_balance" boolean DEFAULT true NOT NULL,
+	"accrual_start_date" date NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"archived_at" timestamp (3) with time zone
 );
@@ -75,8 +103,13 @@ CREATE TABLE "ledger_entries" (
 	"accrued_days" numeric(14, 6) DEFAULT 0 NOT NULL,
 	"used_days" numeric(14, 6) DEFAULT 0 NOT NULL,
 	"pending_days" numeric(14, 6) DEFAULT 0 NOT NULL,
+	"days" numeric(14, 6) GENERATED ALWAYS AS (accrued_days - used_days - pending_days) STORED NOT NULL,
+	"withheld_days" numeric(14, 6) DEFAULT 0 NOT NULL,
+	"accrual_limit_days" numeric(14, 6),
+	"opening_days" numeric(14, 6),
 	"actor_id" uuid,
 	"leave_request_id" uuid,
+	"corrected_entry_id" uuid,
 	"reason" text DEFAULT '' NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL
 );
@@ -301,6 +334,7 @@ CREATE TABLE "requests" (
 	"comment" text DEFAULT '' NOT NULL,
 	"kind" "request_kind" NOT NULL,
 	"payload" jsonb NOT NULL,
+	"snapshot" jsonb,
 	"date" date NOT NULL
 );
 --> statement-breakpoint
@@ -329,12 +363,21 @@ ALTER TABLE "device_tokens" ADD CONSTRAINT "device_tokens_org_id_orgs_id_fk" FOR
 ALTER TABLE "device_tokens" ADD CONSTRAINT "device_tokens_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "device_tokens" ADD CONSTRAINT "device_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "holidays" ADD CONSTRAINT "holidays_org_id_orgs_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."orgs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "booked_dates" ADD CONSTRAINT "booked_dates_org_id_orgs_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."orgs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "booked_dates" ADD CONSTRAINT "booked_dates_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "booked_dates" ADD CONSTRAINT "booked_dates_leave_type_id_leave_types_id_fk" FOREIGN KEY ("leave_type_id") REFERENCES "public"."leave_types"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "booked_dates" ADD CONSTRAINT "booked_dates_leave_request_id_leave_requests_id_fk" FOREIGN KEY ("leave_request_id") REFERENCES "public"."leave_requests"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "leave_accounts" ADD CONSTRAINT "leave_accounts_org_id_orgs_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."orgs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "leave_accounts" ADD CONSTRAINT "leave_accounts_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "leave_accounts" ADD CONSTRAINT "leave_accounts_leave_type_id_leave_types_id_fk" FOREIGN KEY ("leave_type_id") REFERENCES "public"."leave_types"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "leave_policies" ADD CONSTRAINT "leave_policies_org_id_orgs_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."orgs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "leave_types" ADD CONSTRAINT "leave_types_org_id_orgs_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."orgs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ledger_entries" ADD CONSTRAINT "ledger_entries_org_id_orgs_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."orgs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ledger_entries" ADD CONSTRAINT "ledger_entries_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ledger_entries" ADD CONSTRAINT "ledger_entries_leave_type_id_leave_types_id_fk" FOREIGN KEY ("leave_type_id") REFERENCES "public"."leave_types"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ledger_entries" ADD CONSTRAINT "ledger_entries_actor_id_members_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ledger_entries" ADD CONSTRAINT "ledger_entries_leave_request_id_leave_requests_id_fk" FOREIGN KEY ("leave_request_id") REFERENCES "public"."leave_requests"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ledger_entries" ADD CONSTRAINT "ledger_entries_corrected_entry_id_ledger_entries_id_fk" FOREIGN KEY ("corrected_entry_id") REFERENCES "public"."ledger_entries"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "leave_dates" ADD CONSTRAINT "leave_dates_org_id_orgs_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."orgs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "leave_dates" ADD CONSTRAINT "leave_dates_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "leave_dates" ADD CONSTRAINT "leave_dates_leave_request_id_leave_requests_id_fk" FOREIGN KEY ("leave_request_id") REFERENCES "public"."leave_requests"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -384,8 +427,10 @@ CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> 
 CREATE INDEX "sessions_member_id_index" ON "sessions" USING btree ("member_id");--> statement-breakpoint
 CREATE INDEX "device_tokens_session_id_index" ON "device_tokens" USING btree ("session_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "holidays_org_id_date_index" ON "holidays" USING btree ("org_id","date");--> statement-breakpoint
+CREATE INDEX "booked_dates_member_id_date_index" ON "booked_dates" USING btree ("member_id","date");--> statement-breakpoint
 CREATE UNIQUE INDEX "leave_types_name_index" ON "leave_types" USING btree ("org_id",lower(name));--> statement-breakpoint
-CREATE INDEX "ledger_entries_member_id_leave_type_id_date_index" ON "ledger_entries" USING btree ("member_id","leave_type_id","date");--> statement-breakpoint
+CREATE INDEX "ledger_entries_totals_index" ON "ledger_entries" USING btree ("org_id","leave_type_id","member_id","date","days","accrued_days","used_days","pending_days");--> statement-breakpoint
+CREATE UNIQUE INDEX "ledger_entries_once_a_month_index" ON "ledger_entries" USING btree ("member_id","leave_type_id","kind",date_trunc('month', date::timestamp)) WHERE kind in ('accrual', 'expiry');--> statement-breakpoint
 CREATE INDEX "leave_dates_member_id_date_index" ON "leave_dates" USING btree ("member_id","date");--> statement-breakpoint
 CREATE INDEX "leave_dates_org_id_date_index" ON "leave_dates" USING btree ("org_id","date");--> statement-breakpoint
 CREATE INDEX "leave_events_leave_request_id_index" ON "leave_events" USING btree ("leave_request_id");--> statement-breakpoint

@@ -1,10 +1,27 @@
-import { and, between, eq } from 'drizzle-orm';
+import { and, eq, gte, lte } from 'drizzle-orm';
+import { selectPage } from '../../db/pagination.js';
 import { holidays } from './tables.js';
 
-export function listHolidaysInRange({ db, org }, { from, to }) {
-  return db
+function matchRange({ org }, { from, to }) {
+  return and(
+    eq(holidays.orgId, org.id),
+    from ? gte(holidays.date, from) : undefined,
+    to ? lte(holidays.date, to) : undefined,
+  );
+}
+
+export function listHolidaysInRange(context, range) {
+  return context.db
     .select()
     .from(holidays)
-    .where(and(eq(holidays.orgId, org.id), between(holidays.date, from, to)))
+    .where(matchRange(context, range))
     .orderBy(holidays.date);
+}
+
+export function listHolidays(context, query) {
+  return selectPage(context.db.select().from(holidays), {
+    where: matchRange(context, query),
+    sortKey: { date: holidays.date },
+    page: query,
+  });
 }

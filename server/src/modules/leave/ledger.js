@@ -1,34 +1,17 @@
 import { calculateBalance, roundDays } from '@hourwell/domain/leave/balance';
-import { and, eq, sql } from 'drizzle-orm';
+import { listRequestEntries } from '@hourwell/domain/leave/requestEntries';
+import { and, eq, max } from 'drizzle-orm';
+import { insertRows } from '../../db/insertion.js';
 import { ConflictError } from '../../errors.js';
+import { leaveDates } from '../leaveRequests/tables.js';
 import { getToday } from '../orgs/calendar.js';
-import { ledgerEntries } from './tables.js';
+import { buildEntryRow, matchAccount } from './entries.js';
+import { getSettledAccount, settleAccruals } from './settlement.js';
+import { bookedDates, ledgerEntries } from './tables.js';
 
-const sumColumn = column => sql`coalesce(sum(${column}), 0)`.mapWith(Number);
-
-export const ledgerSumFields = {
-  accruedDays: sumColumn(ledgerEntries.accruedDays),
-  usedDays: sumColumn(ledgerEntries.usedDays),
-  pendingDays: sumColumn(ledgerEntries.pendingDays),
-};
-
-async function sumEntries({ db, org }, { memberId, leaveTypeId }, filter) {
-  const [sums] = await db
-    .select(ledgerSumFields)
-    .from(ledgerEntries)
-    .where(
-      and(
-        eq(ledgerEntries.orgId, org.id),
-        eq(ledgerEntries.memberId, memberId),
-        eq(ledgerEntries.leaveTypeId, leaveTypeId),
-        filter,
-      ),
-    );
-  return sums;
-}
-
+/** Works inside or outside a transaction. Checks no permission. */
 export async function getBalance(context, { memberId, leaveTypeId }) {
-  return calculateBalance(await sumEntries(context, { memberId, leaveTypeId }));
+  return calculateBalance(await getSettledAccount(context, { memberId, leaveTypeId }));
 }
 
 export function assertDaysAvailable({ availableDays }, days) {
@@ -42,33 +25,49 @@ export function assertDaysAvailable({ availableDays }, days) {
   }
 }
 
-export async function insertLedgerEntry(context, fields) {
-  const [entry] = await context.db
-    .insert(ledgerEntries)
-    .values({
-      orgId: context.org.id,
-      actorId: context.actor.id,
-      date: getToday(context),
-      createdAt: context.clock.now(),
-      ...fields,
-    })
-    .returning();
-  return entry;
-}
-
 /**
  * Appends the entry of `kind` that makes the ledger agree with the request's current `state` and
- * `days`. Call it after each change of a request, while holding the member's lock.
+ * `days`. Call it after saving each change of a request and its dates, under the member's lock.
  */
 export async function postRequestEntry(context, request, kind) {
-  const posted = await sumEntries(context, request, eq(ledgerEntries.leaveRequestId, request.id));
+  await settleAccruals(context, [request.memberId]);
 
-  await insertLedgerEntry(context, {
+  const entries = listRequestEntries({
+    request,
     kind,
-    memberId: request.memberId,
-    leaveTypeId: request.leaveTypeId,
-    leaveRequestId: request.id,
-    pendingDays: (request.state === 'pending' ? request.days : 0) - posted.pendingDays,
-    usedDays: (request.state === 'approved' ? request.days : 0) - posted.usedDays,
+    postedEntries: await listPostedEntries(context, request),
+    lastExpiryDate: await getLastExpiryDate(context, request),
   });
+  const source = { leaveRequestId: request.id, date: getToday(context) };
+  const rows = entries.map(entry => buildEntryRow(context, request, { ...entry, ...source }));
+  await insertRows(context, ledgerEntries, rows);
+  await replaceBookedDates(context, request);
+}
+
+function listPostedEntries(context, request) {
+  const isOfRequest = eq(ledgerEntries.leaveRequestId, request.id);
+  return context.db
+    .select()
+    .from(ledgerEntries)
+    .where(and(matchAccount(context, ledgerEntries, request), isOfRequest));
+}
+
+async function getLastExpiryDate(context, request) {
+  const [{ date }] = await context.db
+    .select({ date: max(ledgerEntries.date) })
+    .from(ledgerEntries)
+    .where(and(matchAccount(context, ledgerEntries, request), eq(ledgerEntries.kind, 'expiry')));
+  return date;
+}
+
+async function replaceBookedDates(context, { id, state, leaveTypeId }) {
+  const { db, org } = context;
+  const matchRequest = table => and(eq(table.orgId, org.id), eq(table.leaveRequestId, id));
+
+  await db.delete(bookedDates).where(matchRequest(bookedDates));
+  if (state === 'approved') {
+    const chargedDates = await db.select().from(leaveDates).where(matchRequest(leaveDates));
+    const rows = chargedDates.map(chargedDate => ({ ...chargedDate, leaveTypeId }));
+    await insertRows(context, bookedDates, rows);
+  }
 }
