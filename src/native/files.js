@@ -3,10 +3,31 @@ import ReactNativeBlobUtil from 'react-native-blob-util';
 import Share from 'react-native-share';
 import { captureRef } from 'react-native-view-shot';
 
-const getCachePath = fileName => `${ReactNativeBlobUtil.fs.dirs.CacheDir}/${fileName}`;
+const DOWNLOAD_TIMEOUT_MS = 120_000;
+const RESERVED_FILE_NAME_CHARACTERS = /[/\\:*?"<>|]/g;
+
+// On Android, react-native-share's FileProvider serves no private directory but the cache.
+function getCachePath(fileName) {
+  const safeFileName = fileName.replace(RESERVED_FILE_NAME_CHARACTERS, '_');
+  return `${ReactNativeBlobUtil.fs.dirs.CacheDir}/shared-files/${safeFileName}`;
+}
+
+/** Returns the HTTP status. */
+async function downloadFile(url, headers, path) {
+  const request = ReactNativeBlobUtil.config({ path }).fetch('GET', url, headers);
+  // On Android, the library sets no read timeout for a download to a file.
+  const timer = setTimeout(() => request.cancel(), DOWNLOAD_TIMEOUT_MS);
+  try {
+    return (await request).info().status;
+  } finally {
+    clearTimeout(timer);
+  }
+}
 
 function shareFile(path, mimeType) {
-  return Share.open({ url: encodeURI(`file://${path}`), type: mimeType, failOnCancel: false });
+  // encodeURI would keep a "#", which ends the URL's path.
+  const encodedPath = path.split('/').map(encodeURIComponent).join('/');
+  return Share.open({ url: `file://${encodedPath}`, type: mimeType, failOnCancel: false });
 }
 
 export const files = {
@@ -26,8 +47,7 @@ export const files = {
   /** Downloads `url` and opens the share sheet on success. Returns the HTTP status. */
   async shareDownload({ url, headers, fileName, mimeType }) {
     const path = getCachePath(fileName);
-    const response = await ReactNativeBlobUtil.config({ path }).fetch('GET', url, headers);
-    const { status } = response.info();
+    const status = await downloadFile(url, headers, path);
     if (status === 200) {
       await shareFile(path, mimeType);
     }
