@@ -12,3 +12,9 @@ export const NOTIFICATION_CATEGORIES = [
 
 /** Without `id`, every notification of the caller is marked as read. */
 export const notificationReadSchema = z.object({ id: idSchema.optional() });
+
+export const categoryParamsSchema = z.object({ category: z.enum(NOTIFICATION_CATEGORIES) });
+
+export const preferenceUpdateSchema = z
+  .object({ isEmailEnabled: z.boolean(), isAlertEnabled: z.boolean() })
+  .partial();

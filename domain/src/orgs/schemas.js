@@ -1,5 +1,8 @@
 import { z } from 'zod';
+import { percentageSchema } from '../members/schemas.js';
 import { describeRule, nameSchema, weekdaySchema } from '../schemas.js';
+
+const HOURS_PER_WEEK = 168;
 
 function isTimeZoneName(timeZone) {
   try {
@@ -26,3 +29,13 @@ export const orgCreationSchema = z.object({
   weekStart: weekdaySchema,
   fullName: nameSchema.optional(),
 });
+
+export const orgUpdateSchema = z
+  .object({
+    name: nameSchema,
+    overtimeWeeklyHours: z.number().min(1).max(HOURS_PER_WEEK),
+    overtimeMultiplier: z.number().min(1).max(10),
+    taxRatePct: percentageSchema.nullable(),
+    disabilityRatePct: percentageSchema.nullable(),
+  })
+  .partial();

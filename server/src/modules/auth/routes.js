@@ -4,7 +4,10 @@ import {
   logoutSchema,
   membershipSelectionSchema,
 } from '@hourwell/domain/auth/schemas';
+import { ownProfileSchema } from '@hourwell/domain/members/ownProfile';
 import { Router } from 'express';
+import { requireMember } from '../../http/authentication.js';
+import { updateOwnProfile } from '../members/ownProfile.js';
 import { consumeLimit } from './limiters.js';
 import { listMemberships, selectMembership } from './memberships.js';
 import { signOut } from './sessions.js';
@@ -30,6 +33,11 @@ export const sessionRouter = Router();
 
 sessionRouter.get('/me', (req, res) => {
   res.json({ member: req.context.actor, org: req.context.org });
+});
+
+sessionRouter.patch('/me', requireMember, async (req, res) => {
+  const member = await updateOwnProfile(req.context, ownProfileSchema.parse(req.body));
+  res.json({ member, org: req.context.org });
 });
 
 sessionRouter.get('/auth/memberships', async (req, res) => {

@@ -1,4 +1,5 @@
 import { and, eq, isNull } from 'drizzle-orm';
+import { matchAny } from '../../db/filters.js';
 import { selectPage } from '../../db/pagination.js';
 import { publishPrivateChange } from '../../realtime/events.js';
 import { notifications } from './tables.js';
@@ -24,10 +25,30 @@ export function countUnreadNotifications(context) {
   return context.db.$count(notifications, buildUnreadFilter(context));
 }
 
-export async function markNotificationsRead(context, { id }) {
+/** `id` and `link` each narrow which of the caller's notifications are marked. */
+export async function markNotificationsRead(context, { id, link }) {
   await context.db
     .update(notifications)
     .set({ readAt: context.clock.now() })
-    .where(and(buildUnreadFilter(context), id ? eq(notifications.id, id) : undefined));
+    .where(
+      and(
+        buildUnreadFilter(context),
+        id ? eq(notifications.id, id) : undefined,
+        link ? eq(notifications.link, link) : undefined,
+      ),
+    );
   publishPrivateChange(context, [context.actor.id], ['notifications']);
+}
+
+/** Deletes the notifications of `memberIds` that open `link`. */
+export async function deleteNotifications({ db, org }, memberIds, link) {
+  await db
+    .delete(notifications)
+    .where(
+      and(
+        eq(notifications.orgId, org.id),
+        matchAny(notifications.memberId, memberIds),
+        eq(notifications.link, link),
+      ),
+    );
 }

@@ -1,6 +1,6 @@
 import { NOTIFICATION_CATEGORIES } from '@hourwell/domain/notifications/schemas';
 import { isNull } from 'drizzle-orm';
-import { boolean, index, pgEnum, pgTable, text } from 'drizzle-orm/pg-core';
+import { boolean, index, pgEnum, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
 import { defineIdColumn, defineInstantColumn } from '../../db/columns.js';
 import { defineMemberIdColumn } from '../members/tables.js';
 import { defineOrgIdColumn } from '../orgs/tables.js';
@@ -27,4 +27,17 @@ export const notifications = pgTable(
     index().on(table.memberId, table.createdAt, table.id),
     index('notifications_unread_index').on(table.memberId).where(isNull(table.readAt)),
   ],
+);
+
+/** A category without a row has both channels enabled. */
+export const notificationPreferences = pgTable(
+  'notification_preferences',
+  {
+    orgId: defineOrgIdColumn(),
+    memberId: defineMemberIdColumn().notNull(),
+    category: notificationCategory().notNull(),
+    isEmailEnabled: boolean().notNull().default(true),
+    isAlertEnabled: boolean().notNull().default(true),
+  },
+  table => [primaryKey({ columns: [table.memberId, table.category] })],
 );

@@ -1,0 +1,21 @@
+import { eq } from 'drizzle-orm';
+import { requireRecord } from '../../errors.js';
+import { publishOrgChange } from '../../realtime/events.js';
+import { assertPermission } from '../members/access.js';
+import { orgs } from './tables.js';
+
+export async function updateOrg(context, orgId, changes) {
+  const org = requireRecord(orgId === context.org.id ? context.org : null, 'Organization', orgId);
+  assertPermission(context, 'org.manage');
+  if (Object.keys(changes).length === 0) {
+    return org;
+  }
+
+  const [updatedOrg] = await context.db
+    .update(orgs)
+    .set(changes)
+    .where(eq(orgs.id, org.id))
+    .returning();
+  publishOrgChange(context, ['org']);
+  return updatedOrg;
+}
