@@ -1,11 +1,27 @@
-import { and, eq } from 'drizzle-orm';
-import { selectLeaveRequestPage } from '../leaveRequests/lookup.js';
+import { and, eq, isNotNull } from 'drizzle-orm';
+import { countLeaveRequests, selectLeaveRequestPage } from '../leaveRequests/lookup.js';
 import { leaveRequests } from '../leaveRequests/tables.js';
 import { assertPermission } from '../members/access.js';
 import { buildDecisionFilter } from '../members/approvers.js';
 
-export function listApprovals(context, page) {
+const VIEWS = {
+  pending: { filter: eq(leaveRequests.state, 'pending'), sortField: 'startDate' },
+  history: { filter: isNotNull(leaveRequests.decidedAt), sortField: 'decidedAt', descending: true },
+};
+
+export async function listApprovals(context, query) {
   assertPermission(context, 'requests.decide');
-  const filter = and(eq(leaveRequests.state, 'pending'), buildDecisionFilter(context));
-  return selectLeaveRequestPage(context, filter, page);
+
+  const view = VIEWS[query.view];
+  const filter = and(view.filter, buildDecisionFilter(context));
+  const page = await selectLeaveRequestPage(context, { ...view, filter, page: query });
+  return { ...page, items: page.items.map(request => ({ ...request, kind: 'leave' })) };
+}
+
+/** Returns the number of requests that the caller may decide now, by kind. */
+export async function countApprovals(context) {
+  assertPermission(context, 'requests.decide');
+
+  const filter = and(VIEWS.pending.filter, buildDecisionFilter(context));
+  return { leave: await countLeaveRequests(context, filter) };
 }

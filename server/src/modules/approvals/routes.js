@@ -1,9 +1,13 @@
-import { pageQuerySchema } from '@hourwell/domain/schemas';
+import { approvalQuerySchema } from '@hourwell/domain/leaveRequests/schemas';
 import { Router } from 'express';
-import { listApprovals } from './approvalList.js';
+import { countApprovals, listApprovals } from './approvalList.js';
 
 export const approvalsRouter = Router();
 
 approvalsRouter.get('/approvals', async (req, res) => {
-  res.json(await listApprovals(req.context, pageQuerySchema.parse(req.query)));
+  res.json(await listApprovals(req.context, approvalQuerySchema.parse(req.query)));
+});
+
+approvalsRouter.get('/approvals/counts', async (req, res) => {
+  res.json(await countApprovals(req.context));
 });

@@ -1,27 +1,58 @@
 import { formatDateRange, formatDays } from '@hourwell/domain/format';
 import { listApprovers } from '../members/approvers.js';
-import { notifyMembers } from '../notifications/delivery.js';
+import { notifyMembers, sendNotifications } from '../notifications/delivery.js';
+import { buildCalendarFile } from './calendarFile.js';
 
 function describeRequest({ startDate, endDate, days }) {
   return `${formatDateRange(startDate, endDate)} (${formatDays(days)})`;
 }
 
-export async function notifyApprovers(context, request, member) {
-  const approverIds = (await listApprovers(context, member)).map(approver => approver.id);
-  await notifyMembers(context, approverIds, {
+function buildNotification(request, { title, summary, comment }) {
+  return {
     category: 'leave',
-    title: `${member.fullName} asked for leave`,
-    body: describeRequest(request),
-    link: '/approvals',
+    title,
+    body: comment ? `${summary} “${comment}”` : summary,
+    link: `/leave/requests/${request.id}`,
+  };
+}
+
+export async function notifyApprovers(context, { request, member }, { title, comment }) {
+  const approverIds = (await listApprovers(context, member)).map(approver => approver.id);
+  const summary = describeRequest(request);
+  await notifyMembers(
+    context,
+    approverIds,
+    buildNotification(request, { title, summary, comment }),
+  );
+}
+
+/** `kind` is the timeline event's, which is also the verb of the text. */
+export async function notifyRequester(
+  context,
+  { request, member, wasApproved },
+  { kind, comment },
+) {
+  const actorName = context.actor.id === member.id ? 'You' : context.actor.fullName;
+  const verb = kind === 'shortened' ? 'shortened your leave to' : kind;
+  const summary = `${actorName} ${verb} ${describeRequest(request)}.`;
+  const hasCalendarEvent = wasApproved || request.state === 'approved';
+
+  await notifyMembers(context, [member.id], {
+    ...buildNotification(request, { title: `Leave ${kind}`, summary, comment }),
+    icalEvent: hasCalendarEvent ? await buildCalendarFile(context, request, member) : undefined,
   });
 }
 
-export function notifyRequester(context, request) {
-  const summary = `${context.actor.fullName} ${request.state} ${describeRequest(request)}.`;
-  return notifyMembers(context, [request.memberId], {
-    category: 'leave',
-    title: `Leave ${request.state}`,
-    body: request.comment ? `${summary} “${request.comment}”` : summary,
-    link: '/leave/requests',
+/** Each of `requests` has its new `days` and its `previousDays`. `cause` starts the text. */
+export function notifyRecounts(context, requests, cause) {
+  const items = requests.map(request => {
+    const { memberId, startDate, endDate, days, previousDays } = request;
+    const result =
+      days === previousDays
+        ? `still counts ${formatDays(days)}, on other dates`
+        : `now counts ${formatDays(days)} instead of ${formatDays(previousDays)}`;
+    const summary = `${cause}, so ${formatDateRange(startDate, endDate)} ${result}.`;
+    return { ...buildNotification(request, { title: 'Leave recounted', summary }), memberId };
   });
+  return sendNotifications(context, items);
 }

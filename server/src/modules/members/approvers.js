@@ -1,6 +1,8 @@
 import { getPermissionScope } from '@hourwell/domain/permissions';
-import { and, eq, ne, or, sql } from 'drizzle-orm';
+import { and, eq, gte, lte, ne, or, sql } from 'drizzle-orm';
 import { ForbiddenError } from '../../errors.js';
+import { leaveRequests } from '../leaveRequests/tables.js';
+import { getToday } from '../orgs/calendar.js';
 import { buildScopeFilter } from './access.js';
 import { members } from './tables.js';
 
@@ -46,10 +48,30 @@ export function listOtherAdmins({ db, org }, member) {
     .orderBy(members.fullName);
 }
 
-/** Returns who is asked to decide for `member`. It is empty for an admin who decides alone. */
+async function isOnLeaveToday(context, member) {
+  const today = getToday(context);
+  const filter = and(
+    eq(leaveRequests.orgId, context.org.id),
+    eq(leaveRequests.memberId, member.id),
+    eq(leaveRequests.state, 'approved'),
+    lte(leaveRequests.startDate, today),
+    gte(leaveRequests.endDate, today),
+  );
+  return (await context.db.$count(leaveRequests, filter)) > 0;
+}
+
+/**
+ * Returns who is asked to decide for `member`: the approver, and the admins when there is none or
+ * the approver is on leave. It is empty for an admin who decides alone.
+ */
 export async function listApprovers(context, member) {
   const approver = await findApprover(context, member);
-  return approver ? [approver] : listOtherAdmins(context, member);
+  if (approver && !(await isOnLeaveToday(context, approver))) {
+    return [approver];
+  }
+
+  const admins = await listOtherAdmins(context, member);
+  return approver ? [approver, ...admins.filter(admin => admin.id !== approver.id)] : admins;
 }
 
 /** Excludes the caller's own row, unless nobody else could decide for the caller. */
