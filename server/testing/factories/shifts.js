@@ -15,3 +15,22 @@ export async function createPublishedShift(manager, member, shiftFields) {
   await getBody(manager.post(`/weeks/${shift.weekKey}/publish`));
   return { ...shift, state: 'published' };
 }
+
+/** Returns the `start` and `end` of a shift within one UTC date. */
+export function buildShiftTimes(date, startTime = '09:00', endTime = '17:00') {
+  return { start: `${date}T${startTime}:00.000Z`, end: `${date}T${endTime}:00.000Z` };
+}
+
+/** Lists the shifts of June 2026 that `reader` may see, unless `query` gives other dates. */
+export async function listVisibleShifts(reader, query) {
+  const range = { from: '2026-06-01', to: '2026-06-30' };
+  return (await getBody(reader.get('/shifts', { ...range, ...query }))).items;
+}
+
+/** Returns the newest first. */
+export async function listScheduleNotifications(member) {
+  const { items } = await getBody(member.get('/notifications'));
+  return items
+    .filter(item => item.category === 'schedule')
+    .map(({ title, body, link }) => ({ title, body, link }));
+}

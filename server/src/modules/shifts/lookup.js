@@ -1,7 +1,9 @@
+import { MAX_SHIFT_MS } from '@hourwell/domain/shifts/times';
 import { getInstantRange } from '@hourwell/domain/time';
-import { and, eq, getTableColumns, gte, lt, or } from 'drizzle-orm';
+import { and, eq, getTableColumns, gt, gte, lt, or } from 'drizzle-orm';
 import { matchAny } from '../../db/filters.js';
 import { selectPage } from '../../db/pagination.js';
+import { requireRecord } from '../../errors.js';
 import { buildListFilter, buildScopeFilter } from '../members/access.js';
 import { members } from '../members/tables.js';
 import { shifts } from './tables.js';
@@ -12,8 +14,17 @@ export function buildShiftRangeFilter({ org }, range) {
   return and(eq(shifts.orgId, org.id), gte(shifts.start, start), lt(shifts.start, end));
 }
 
-/** Returns the published shifts of `memberIds` that start in an inclusive range. Checks no permission. */
-export function listPublishedShifts(context, { memberIds, from, to }) {
+/** Throws 404 for a shift of another organization. Checks no permission. */
+export async function getShift({ db, org }, shiftId) {
+  const [shift] = await db
+    .select()
+    .from(shifts)
+    .where(and(eq(shifts.orgId, org.id), eq(shifts.id, shiftId)));
+  return requireRecord(shift, 'Shift', shiftId);
+}
+
+/** Returns the shifts of `memberIds` that start in an inclusive range. Checks no permission. */
+export function listMemberShifts(context, { memberIds, from, to, state }) {
   return context.db
     .select()
     .from(shifts)
@@ -21,10 +32,30 @@ export function listPublishedShifts(context, { memberIds, from, to }) {
       and(
         buildShiftRangeFilter(context, { from, to }),
         matchAny(shifts.memberId, memberIds),
-        eq(shifts.state, 'published'),
+        state ? eq(shifts.state, state) : undefined,
       ),
     )
     .orderBy(shifts.start);
+}
+
+export function listPublishedShifts(context, { memberIds, from, to }) {
+  return listMemberShifts(context, { memberIds, from, to, state: 'published' });
+}
+
+/** Returns the shifts of `memberIds`, drafts included, that overlap the interval [start, end). */
+export function listOverlappingShifts({ db, org }, memberIds, { start, end }) {
+  return db
+    .select()
+    .from(shifts)
+    .where(
+      and(
+        eq(shifts.orgId, org.id),
+        matchAny(shifts.memberId, memberIds),
+        gt(shifts.start, new Date(start - MAX_SHIFT_MS)),
+        lt(shifts.start, end),
+        gt(shifts.end, start),
+      ),
+    );
 }
 
 /** Drafts are listed only for the members whom the caller schedules. */
