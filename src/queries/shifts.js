@@ -1,6 +1,10 @@
+import { MINUTE_MS } from '@hourwell/domain/time';
 import { useApiList, useApiMutation } from './api';
 
 const topics = ['shifts'];
+
+// Copying or publishing the week of a large organization can exceed the default timeout.
+const WEEK_REQUEST_CONFIG = { timeout: MINUTE_MS };
 
 /** `params` is `{ from, to, memberId? }`. Includes the drafts of members whom the viewer schedules. */
 export function useShifts(params) {
@@ -28,9 +32,15 @@ export function useDeleteShift(shiftId) {
 }
 
 export function useCopyPreviousWeek(weekKey) {
-  return useApiMutation((api, input) => api.post(`/weeks/${weekKey}/copy`, input), { topics });
+  return useApiMutation(
+    (api, input) => api.post(`/weeks/${weekKey}/copy`, input, WEEK_REQUEST_CONFIG),
+    { topics },
+  );
 }
 
 export function usePublishWeek(weekKey) {
-  return useApiMutation((api, input) => api.post(`/weeks/${weekKey}/publish`, input), { topics });
+  return useApiMutation(
+    (api, input) => api.post(`/weeks/${weekKey}/publish`, input, WEEK_REQUEST_CONFIG),
+    { topics },
+  );
 }

@@ -1,1 +1,3 @@
-export const scheduleRoutes = [];
+import { ScheduleScreen } from '../../screens/employee/schedule/ScheduleScreen';
+
+export const scheduleRoutes = [{ name: 'Schedule', path: 'schedule', component: ScheduleScreen }];

@@ -1,0 +1,50 @@
+import { Pressable, StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { radii, sizes, spacing } from '../../../theme/tokens';
+
+/** One box in a day's column. `label` is its accessible name. */
+export function GridCell({ label, onPress, style, children }) {
+  if (!onPress) {
+    return (
+      <View accessible={Boolean(label)} aria-label={label} style={[styles.cell, style]}>
+        {children}
+      </View>
+    );
+  }
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      onPress={() => onPress()}
+      style={({ pressed }) => [styles.cell, style, pressed && styles.pressed]}
+    >
+      {children}
+    </Pressable>
+  );
+}
+
+/** One line of a cell. Large text shrinks to the column's width instead of being cut off. */
+export function GridCellText({ style, ...textProps }) {
+  return (
+    <AppText
+      variant="caption"
+      numberOfLines={1}
+      adjustsFontSizeToFit
+      style={[styles.text, style]}
+      {...textProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  cell: {
+    flexGrow: 1,
+    minHeight: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingVertical: spacing.xs,
+    borderRadius: radii.sm,
+  },
+  pressed: { opacity: 0.5 },
+  text: { letterSpacing: -0.3, fontVariant: ['proportional-nums'] },
+});
