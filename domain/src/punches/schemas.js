@@ -32,6 +32,8 @@ export const bulkReviewSchema = z.object({
   punchIds: z.array(idSchema).min(1).max(MAX_BULK_REVIEW_COUNT),
 });
 
+export const reviewQuerySchema = pageQuerySchema.extend({ teamId: idSchema.optional() });
+
 export const conflictQuerySchema = pageQuerySchema.extend({
   memberId: idSchema.optional(),
   state: z.enum(CONFLICT_STATES).optional(),

@@ -51,3 +51,15 @@ export function correctPunch(reviewer, member, payload, correctionFields) {
 export function requestCorrection(member, payload, reason = 'My phone was flat') {
   return member.post('/requests', { kind: 'punchCorrection', reason, payload });
 }
+
+export function getPunch(reader, punch) {
+  return getBody(reader.get(`/punches/${punch.id}`));
+}
+
+export async function listReviewItems(reviewer) {
+  return (await getBody(reviewer.get('/punch-reviews'))).items;
+}
+
+export async function listNotificationTitles(member) {
+  return (await getBody(member.get('/notifications'))).items.map(item => item.title);
+}

@@ -47,11 +47,6 @@ export async function findOpenPunch({ db, org }, memberId) {
   return punch;
 }
 
-export async function getPunchState(context) {
-  const punch = await findOpenPunch(context, context.actor.id);
-  return { openPunch: punch ? serializePunch(context, punch) : null };
-}
-
 export async function listPunches(context, query) {
   const { start, end } = getInstantRange(query, context.org.timezone);
   const selection = context.db

@@ -2,8 +2,9 @@ import { conflictQuerySchema, tapSchema } from '@hourwell/domain/punches/schemas
 import { memberRangeQuerySchema } from '@hourwell/domain/schemas';
 import { Router } from 'express';
 import { listConflicts } from './conflicts.js';
-import { getPunchState, listPunches } from './lookup.js';
+import { listPunches } from './lookup.js';
 import { recordTap } from './recording.js';
+import { getPunchState } from './state.js';
 
 export const punchesRouter = Router();
 

@@ -10,6 +10,8 @@ export const requests = pgTable(
     ...defineRequestColumns(),
     kind: requestKind().notNull(),
     payload: jsonb().notNull(),
+    // The punch or shifts as they were when the request was filed.
+    snapshot: jsonb(),
     // The date of the punch or shift that the request concerns.
     date: date().notNull(),
   },
