@@ -11,8 +11,9 @@ const createErrorReply = (status, code) => [
 const sleep = durationMs => new Promise(resolve => setTimeout(resolve, durationMs));
 
 export function createFakeApi({ clock, member, org, logCode = console.log }) {
-  /** `refusal` is null or `{ status, code }`. */
-  const mode = { delayMs: 0, isOffline: false, refusal: null };
+  /** `refusal` is `{ status, code }`; `foreignReply` is the `{ status, body }` of a captive portal. */
+  const mode = { delayMs: 0, isOffline: false, refusal: null, foreignReply: null };
+  const receivedTaps = [];
   const recordsByPath = new Map([['/me', { member, org }]]);
   const codeByEmail = new Map();
   const punchByClientId = new Map();
@@ -34,6 +35,7 @@ export function createFakeApi({ clock, member, org, logCode = console.log }) {
   function recordTap(body) {
     const tap = tapSchema.parse(body);
     const openPunch = findOpenPunch();
+    receivedTaps.push(body);
     if (punchByClientId.has(tap.clientId)) {
       return [200, punchByClientId.get(tap.clientId)];
     }
@@ -59,6 +61,9 @@ export function createFakeApi({ clock, member, org, logCode = console.log }) {
 
   function getReply({ method, url, data }) {
     const handler = handlerByRoute[`${method} ${url}`];
+    if (mode.foreignReply) {
+      return [mode.foreignReply.status, mode.foreignReply.body];
+    }
     if (mode.refusal) {
       return createErrorReply(mode.refusal.status, mode.refusal.code);
     }
@@ -81,8 +86,9 @@ export function createFakeApi({ clock, member, org, logCode = console.log }) {
 
     await sleep(mode.delayMs);
     const [status, body] = getReply(config);
-    return { status, data: JSON.stringify(body), headers: {}, config };
+    const data = typeof body === 'string' ? body : JSON.stringify(body);
+    return { status, data, headers: {}, config };
   }
 
-  return { httpAdapter, mode, recordsByPath };
+  return { httpAdapter, mode, receivedTaps, recordsByPath };
 }

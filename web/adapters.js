@@ -28,11 +28,14 @@ export const browserAdapters = {
   httpAdapter: 'xhr',
   createSocket: io,
   subscribeToConnectivity,
+  // A closed tab runs no code.
+  subscribeToBackgroundFetch: () => () => {},
   clock: { now: () => new Date() },
   device: readDeviceSettings(),
   // A shared computer keeps neither the token nor the cache. Unsent punches persist.
   keystore: createStorage(sessionStorage),
   cacheStorage: createStorage(sessionStorage),
+  snapshotStorage: createStorage(sessionStorage),
   queueStorage: createStorage(localStorage),
   push: pushService,
   files,

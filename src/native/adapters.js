@@ -3,6 +3,7 @@ import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import Config from 'react-native-config';
 import { io } from 'socket.io-client';
 import { readDeviceSettings } from '../utils/deviceSettings';
+import { subscribeToBackgroundFetch } from './backgroundFetch';
 import { createConnectivitySubscriber } from './connectivity';
 import { DateTimeDialog } from './DateTimeDialog';
 import { files } from './files';
@@ -14,11 +15,13 @@ export const nativeAdapters = {
   httpAdapter: 'xhr',
   createSocket: io,
   subscribeToConnectivity: createConnectivitySubscriber(Config.API_URL),
+  subscribeToBackgroundFetch,
   clock: { now: () => new Date() },
   device: readDeviceSettings(),
   keystore,
   // Separate databases, so that erasing the cache can never touch an unsent punch.
   cacheStorage: createAsyncStorage('query-cache'),
+  snapshotStorage: createAsyncStorage('snapshot'),
   queueStorage: createAsyncStorage('punch-queue'),
   push: pushService,
   files,

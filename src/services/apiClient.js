@@ -1,4 +1,5 @@
 import axios, { AxiosError } from 'axios';
+import { isErrorReply, isSuccessReply } from './apiReplies';
 
 const REQUEST_TIMEOUT_MS = 10_000;
 const UPLOAD_TIMEOUT_MS = 120_000;
@@ -16,15 +17,12 @@ function throwTransportError({ code, message }) {
   throw new ApiError({ code: code === AxiosError.ETIMEDOUT ? 'timeout' : 'unreachable', message });
 }
 
-function parseResponse({ status, data }) {
-  if (status === 204) {
-    return null;
+function parseResponse(request, response) {
+  const { status, data } = response;
+  if (isSuccessReply(request, response)) {
+    return status === 204 ? null : data;
   }
-  if (status < 300 && typeof data === 'object') {
-    return data;
-  }
-  // A body in any other format comes from a proxy or a captive portal.
-  throw new ApiError(data?.error?.code ? { ...data.error, status } : { code: 'unreachable' });
+  throw new ApiError(isErrorReply(response) ? { ...data.error, status } : { code: 'unreachable' });
 }
 
 export function createApiClient({ apiUrl, httpAdapter, files }, session) {
@@ -46,7 +44,7 @@ export function createApiClient({ apiUrl, httpAdapter, files }, session) {
     if (response.data?.error?.code === 'invalid_token' && token && token === getToken()) {
       await session.clear();
     }
-    return parseResponse(response);
+    return parseResponse(config, response);
   }
 
   /** Posts `fields` as multipart data. `fields.file` is a result of `files.pickFile`. */

@@ -1,38 +1,102 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 import { createApiClient } from './apiClient';
+import { createNotificationAlerts } from './notificationAlerts';
 import { createPunchQueue } from './punchQueue';
 import { createPunchSync } from './punchSync';
+import { createPushRegistration } from './pushRegistration';
 import { createCachePersistence, createQueryClient } from './queryCache';
-import { startRealtime } from './realtime';
+import { connectSocket } from './realtime';
 import { createSession } from './session';
+import { createShiftReminders } from './shiftReminders';
+import { createSnapshot } from './snapshot';
+import { combineStops, runWhileSignedIn } from './subscriptions';
+import { createTapRecorder } from './tapRecorder';
 
 export function createServices(adapters) {
   const queryClient = createQueryClient();
   const cachePersistence = createCachePersistence(queryClient, adapters.cacheStorage);
-  const session = createSession(adapters.keystore, cachePersistence);
+  const snapshot = createSnapshot(queryClient, adapters.snapshotStorage);
+  const session = createSession(adapters.keystore, {
+    // The snapshot is never older than the cache, so it is applied last.
+    restore: () => cachePersistence.restore().then(snapshot.restore),
+    erase: () =>
+      Promise.all([cachePersistence.erase(), snapshot.erase(), adapters.push.cancelAll()]),
+  });
   const api = createApiClient(adapters, session);
-  const punchQueue = createPunchQueue(adapters);
-  const punchSync = createPunchSync({ adapters, api, punchQueue, queryClient, session });
-  return { adapters, api, cachePersistence, punchQueue, punchSync, queryClient, session };
+  const punchQueue = createPunchQueue(adapters.queueStorage);
+  const core = { adapters, api, cachePersistence, punchQueue, queryClient, session, snapshot };
+  const punchSync = createPunchSync(core);
+
+  return {
+    ...core,
+    punchSync,
+    recordTap: createTapRecorder({ ...core, punchSync }),
+    pushRegistration: createPushRegistration(core),
+    notificationAlerts: createNotificationAlerts(core),
+    shiftReminders: createShiftReminders(core),
+  };
 }
 
-/** Starts the work that runs while the app is open, and returns the function that stops it. */
-export function startServices(services) {
-  const { adapters, cachePersistence, punchQueue, punchSync, session } = services;
+/** Reads what the device has stored. The app starts even when a part of it is unreadable. */
+export function restoreServices({ punchQueue, session }) {
+  // The queue loads first, so that Home never shows a punch state without the pending taps.
+  return punchQueue
+    .load()
+    .finally(session.restore)
+    .catch(error => console.warn('Stored data could not be restored.', error));
+}
 
+async function syncInBackground(services) {
+  const { notificationAlerts, punchSync, session, shiftReminders, snapshot } = services;
+
+  await punchSync.flush();
+  if (session.store.getState().memberId) {
+    await Promise.all([
+      notificationAlerts.refresh(),
+      punchSync.refreshPunchState().then(shiftReminders.refresh),
+    ]);
+    // The system can suspend the process as soon as this function returns.
+    await snapshot.save();
+  }
+}
+
+/** Runs one background fetch while the app is not mounted. */
+export async function runHeadlessSync(adapters) {
+  const services = createServices(adapters);
+  await restoreServices(services);
+  await syncInBackground(services);
+  // The cache's timers would otherwise keep these services in memory.
+  services.queryClient.clear();
+}
+
+function startNotifications({ notificationAlerts, pushRegistration, shiftReminders }) {
+  return combineStops([
+    pushRegistration.start(),
+    notificationAlerts.start(),
+    shiftReminders.start(),
+  ]);
+}
+
+/** Starts the work that runs while the app is mounted, and returns the function that stops it. */
+export function startServices(services) {
+  const { adapters, cachePersistence, punchSync, pushRegistration, session } = services;
+
+  const restoration = restoreServices(services);
   const appStateSubscription = AppState.addEventListener('change', appState => {
     focusManager.setFocused(appState === 'active');
   });
-  const stopFunctions = [
+
+  return combineStops([
     () => appStateSubscription.remove(),
     adapters.subscribeToConnectivity(isOnline => onlineManager.setOnline(isOnline)),
+    adapters.subscribeToBackgroundFetch(() => restoration.then(() => syncInBackground(services))),
     cachePersistence.start(),
-    startRealtime(services),
     punchSync.start(),
-  ];
-  // The queue loads first, so that Home never shows a punch state without the pending taps.
-  punchQueue.load().finally(session.restore);
-
-  return () => stopFunctions.forEach(stop => stop());
+    pushRegistration.subscribeToPresses(),
+    runWhileSignedIn(session, token => connectSocket(services, token)),
+    runWhileSignedIn(session, () =>
+      adapters.push.isSupported ? startNotifications(services) : null,
+    ),
+  ]);
 }

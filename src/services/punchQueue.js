@@ -1,60 +1,84 @@
+import { TAP_KINDS } from '@hourwell/domain/punches/schemas';
+import { replaceEqualDeep } from '@tanstack/react-query';
 import uuid from 'react-native-uuid';
+import { z } from 'zod';
 import { createStore } from 'zustand';
 
 // Each tap has its own key, so the app, a background task and a second browser tab never overwrite
-// one another's taps. The prefix carries the format version.
+// one another's taps. The prefix carries the format version, which later releases must still read.
 const KEY_PREFIX = 'tap:v1:';
-const DOUBLE_TAP_WINDOW_MS = 1500;
 
-/**
- * The durable queue of taps: `{ clientId, memberId, sequence, kind, deviceTime, note, refusal? }`.
- * `store` mirrors the storage for the screens.
- */
-export function createPunchQueue({ queueStorage, clock }) {
+const storedTapSchema = z.looseObject({
+  clientId: z.string(),
+  memberId: z.string(),
+  // The device's clock can move backwards, so the order has its own counter.
+  sequence: z.int(),
+  kind: z.enum(TAP_KINDS),
+  deviceTime: z.iso.datetime(),
+  note: z.string().optional(),
+  refusal: z.object({ code: z.string(), details: z.looseObject({}) }).optional(),
+});
+
+/** Returns null for a damaged value, which must not block the other taps. */
+function parseTap(value) {
+  try {
+    return storedTapSchema.parse(JSON.parse(value));
+  } catch {
+    return null;
+  }
+}
+
+/** The durable queue of every member's taps. `store` mirrors the storage, oldest tap first. */
+export function createPunchQueue(storage) {
   const store = createStore(() => ({ taps: [] }));
-  let lastTapMs = -Infinity;
-  let latestLoadId = 0;
+  let latestOperation = Promise.resolve();
 
-  /** Returns every member's taps in the order in which they were made. */
+  /** Otherwise a slow read could overwrite the mirror of a later write. */
+  function serializeCalls(operation) {
+    return input => {
+      const runOperation = () => operation(input);
+      latestOperation = latestOperation.then(runOperation, runOperation);
+      return latestOperation;
+    };
+  }
+
+  function setTaps(taps) {
+    taps.sort((first, second) => first.sequence - second.sequence);
+    store.setState(state => replaceEqualDeep(state, { taps }));
+  }
+
+  function listOtherTaps({ clientId }) {
+    return store.getState().taps.filter(tap => tap.clientId !== clientId);
+  }
+
   async function load() {
-    const loadId = ++latestLoadId;
-    const keys = (await queueStorage.getAllKeys()).filter(key => key.startsWith(KEY_PREFIX));
-    const values = await Promise.all(keys.map(key => queueStorage.getItem(key)));
-    const taps = values
-      .filter(Boolean)
-      .map(value => JSON.parse(value))
-      .sort((first, second) => first.sequence - second.sequence);
-
-    if (loadId === latestLoadId) {
-      store.setState({ taps });
-    }
-    return taps;
+    const keys = (await storage.getAllKeys()).filter(key => key.startsWith(KEY_PREFIX));
+    const values = await Promise.all(keys.map(key => storage.getItem(key)));
+    setTaps(values.map(parseTap).filter(Boolean));
+    return store.getState().taps;
   }
 
   async function saveTap(tap) {
-    await queueStorage.setItem(KEY_PREFIX + tap.clientId, JSON.stringify(tap));
-    await load();
+    await storage.setItem(KEY_PREFIX + tap.clientId, JSON.stringify(tap));
+    setTaps([...listOtherTaps(tap), tap]);
+    return tap;
   }
 
   async function removeTap(tap) {
-    await queueStorage.removeItem(KEY_PREFIX + tap.clientId);
-    await load();
+    await storage.removeItem(KEY_PREFIX + tap.clientId);
+    setTaps(listOtherTaps(tap));
   }
 
-  /** Stores a tap and returns true, or returns false for the second press of a double tap. */
-  async function addTap({ memberId, kind, note }) {
-    const now = clock.now();
-    if (Math.abs(now - lastTapMs) < DOUBLE_TAP_WINDOW_MS) {
-      return false;
-    }
-    lastTapMs = now.getTime();
-
-    // The device's clock can move backwards, so the order has its own counter.
+  async function addTap({ memberId, kind, deviceTime, note }) {
     const sequence = ((await load()).at(-1)?.sequence ?? 0) + 1;
-    const deviceTime = now.toISOString();
-    await saveTap({ clientId: uuid.v4(), memberId, sequence, kind, deviceTime, note });
-    return true;
+    return saveTap({ clientId: uuid.v4(), memberId, sequence, kind, deviceTime, note });
   }
 
-  return { store, load, addTap, saveTap, removeTap };
+  return {
+    store,
+    load: serializeCalls(load),
+    addTap: serializeCalls(addTap),
+    saveTap: serializeCalls(saveTap),
+    removeTap: serializeCalls(removeTap),
+  };
 }

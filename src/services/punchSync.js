@@ -1,79 +1,84 @@
-import { focusManager, onlineManager } from '@tanstack/react-query';
 import { ApiError } from './apiClient';
+import { listPendingTaps } from './punchState';
 import { invalidateTopics } from './queryCache';
+import { createSerialTask } from './serialTask';
+import { refreshQuery } from './serviceQuery';
+import { PUNCH_STATE_QUERY_KEY } from './snapshot';
+import { combineStops, subscribeToResume } from './subscriptions';
 
-const PUNCH_STATE_QUERY_KEY = ['/punch-state', {}];
 const RETRY_INTERVAL_MS = 15_000;
 // Only these replies are about the tap itself. After any other failure it is sent again.
 const REFUSAL_STATUSES = [400, 409];
 
 /** Sends the signed-in member's queued taps, one at a time and in order. */
-export function createPunchSync({ adapters, api, punchQueue, queryClient, session }) {
-  let latestRun = Promise.resolve();
-  let isRunWaiting = false;
-
-  async function updatePunchState(punch) {
-    await queryClient.cancelQueries({ queryKey: PUNCH_STATE_QUERY_KEY });
-    queryClient.setQueryData(PUNCH_STATE_QUERY_KEY, {
-      openPunch: punch.status === 'open' ? punch : null,
-    });
-  }
-
-  /** Returns whether the server accepted or refused the tap. */
-  async function sendTap(tap, token) {
-    const { clientId, kind, deviceTime, note } = tap;
+export function createPunchSync({ adapters, api, punchQueue, queryClient, session, snapshot }) {
+  /** Returns `{ punch }`, `{ refusal }`, or null when the server has not decided on the tap. */
+  async function postTap({ clientId, kind, deviceTime, note }, token) {
     const queuedMs = Math.max(0, adapters.clock.now() - new Date(deviceTime));
 
     try {
       const body = { clientId, kind, deviceTime, note, queuedMs };
-      await updatePunchState(await api.post('/punches', body, { token }));
-      await punchQueue.removeTap(tap);
+      return { punch: await api.post('/punches', body, { token }) };
     } catch (error) {
       if (!(error instanceof ApiError)) {
         throw error;
       }
-      if (!REFUSAL_STATUSES.includes(error.status)) {
-        return false;
-      }
-      await punchQueue.saveTap({ ...tap, refusal: { code: error.code, details: error.details } });
+      const { status, code, details } = error;
+      return REFUSAL_STATUSES.includes(status) ? { refusal: { code, details } } : null;
     }
+  }
 
+  async function savePunchState(punch) {
+    await queryClient.cancelQueries({ queryKey: PUNCH_STATE_QUERY_KEY });
+    // The member can sign out while their tap is in flight.
+    if (punch.memberId === session.store.getState().memberId) {
+      const openPunch = punch.status === 'open' ? punch : null;
+      queryClient.setQueryData(PUNCH_STATE_QUERY_KEY, state => ({ ...state, openPunch }));
+      await snapshot.save();
+    }
+  }
+
+  async function settleTap(tap, { punch, refusal }) {
+    if (punch) {
+      // In this order, a kill between the two writes only repeats the tap, which the server ignores.
+      await savePunchState(punch);
+      await punchQueue.removeTap(tap);
+    } else {
+      await punchQueue.saveTap({ ...tap, refusal });
+    }
     invalidateTopics(queryClient, ['punches']);
-    return true;
   }
 
   async function sendPendingTaps() {
-    isRunWaiting = false;
-    const { token, memberId } = session.store.getState();
+    // Both are read for each tap: another runtime can change the queue, and a sign-out the session.
     const taps = await punchQueue.load();
+    const { token, memberId } = session.store.getState();
+    const [tap] = listPendingTaps(taps, memberId);
 
-    for (const tap of taps.filter(item => item.memberId === memberId && !item.refusal)) {
-      if (!(await sendTap(tap, token))) {
-        return;
-      }
+    const outcome = tap && (await postTap(tap, token));
+    if (outcome) {
+      await settleTap(tap, outcome);
+      await sendPendingTaps();
     }
   }
+  const flush = createSerialTask(sendPendingTaps);
 
-  /** Runs after the run in progress, if any. Calls that arrive meanwhile share one run. */
-  function flush() {
-    if (!isRunWaiting) {
-      isRunWaiting = true;
-      latestRun = latestRun.then(sendPendingTaps, sendPendingTaps);
-    }
-    return latestRun;
+  function refreshPunchState() {
+    return refreshQuery(queryClient, {
+      queryKey: PUNCH_STATE_QUERY_KEY,
+      queryFn: () => api.get('/punch-state'),
+      meta: { topics: ['punches'] },
+    });
   }
 
   function start() {
-    const hasQueuedTaps = () => punchQueue.store.getState().taps.length > 0;
-    const retryTimer = setInterval(() => hasQueuedTaps() && flush(), RETRY_INTERVAL_MS);
-    const stopFunctions = [
+    const retryTimer = setInterval(flush, RETRY_INTERVAL_MS);
+    return combineStops([
       () => clearInterval(retryTimer),
       session.store.subscribe(flush),
-      onlineManager.subscribe(isOnline => isOnline && flush()),
-      focusManager.subscribe(isFocused => isFocused && flush()),
-    ];
-    return () => stopFunctions.forEach(stop => stop());
+      subscribeToResume(flush),
+    ]);
   }
 
-  return { flush, start };
+  return { flush, refreshPunchState, start };
 }

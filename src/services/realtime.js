@@ -24,7 +24,8 @@ function createTopicBatcher(queryClient) {
   };
 }
 
-function connectSocket({ adapters, queryClient, session }, token) {
+/** Keeps one socket open for `token`, and returns the function that closes it. */
+export function connectSocket({ adapters, queryClient, session }, token) {
   const batcher = createTopicBatcher(queryClient);
   const socket = adapters.createSocket(adapters.apiUrl, {
     transports: ['websocket'],
@@ -50,20 +51,5 @@ function connectSocket({ adapters, queryClient, session }, token) {
     clearTimeout(reconnectTimer);
     batcher.stop();
     socket.disconnect();
-  };
-}
-
-/** Keeps one socket open while a member is signed in. Returns the function that stops it. */
-export function startRealtime(services) {
-  let disconnect = null;
-
-  const unsubscribe = services.session.store.subscribe(({ isRestored, token, memberId }) => {
-    disconnect?.();
-    disconnect = isRestored && memberId ? connectSocket(services, token) : null;
-  });
-
-  return () => {
-    unsubscribe();
-    disconnect?.();
   };
 }

@@ -1,44 +1,32 @@
+import { useMutation } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 import { usePunchState } from '../queries/punches';
-import { ApiError } from '../services/apiClient';
+import { getPunchedInAt, listPendingTaps } from '../services/punchState';
 import { useServices } from '../services/ServicesContext';
 import { useSessionState } from './session';
 
 export function useQueuedTaps() {
   const { punchQueue } = useServices();
   const { memberId } = useSessionState();
-  const taps = useStore(punchQueue.store).taps.filter(tap => tap.memberId === memberId);
+  const { taps } = useStore(punchQueue.store);
 
   return {
-    pendingTaps: taps.filter(tap => !tap.refusal),
-    refusedTaps: taps.filter(tap => tap.refusal),
+    pendingTaps: listPendingTaps(taps, memberId),
+    refusedTaps: taps.filter(tap => tap.memberId === memberId && tap.refusal),
     dismissTap: punchQueue.removeTap,
   };
 }
 
 /** Returns when the member punched in, or null. A pending tap overrides the server's state. */
 export function usePunchedInAt() {
-  const openPunch = usePunchState().data?.openPunch;
-  const lastTap = useQueuedTaps().pendingTaps.at(-1);
-
-  if (lastTap) {
-    return lastTap.kind === 'in' ? lastTap.deviceTime : null;
-  }
-  return openPunch?.inAt ?? null;
+  return getPunchedInAt(usePunchState().data, useQueuedTaps().pendingTaps);
 }
 
-/** Returns a function that stores a tap and resolves without waiting for the network. */
-export function useRecordTap() {
-  const { punchQueue, punchSync } = useServices();
-  const { memberId } = useSessionState();
-  const punchedInAt = usePunchedInAt();
-
-  return async function recordTap(kind, note) {
-    if (kind === 'in' && punchedInAt) {
-      throw new ApiError({ code: 'already_punched_in' });
-    }
-    const isStored = await punchQueue.addTap({ memberId, kind, note });
-    punchSync.flush();
-    return isStored;
-  };
+/**
+ * Returns a mutation that takes `{ kind, note? }` and needs no connection. `onRecorded` receives the
+ * stored tap, and is not called for the second press of a double tap.
+ */
+export function useRecordTap(onRecorded) {
+  const { recordTap } = useServices();
+  return useMutation({ mutationFn: recordTap, onSuccess: tap => tap && onRecorded(tap) });
 }

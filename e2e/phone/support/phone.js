@@ -3,6 +3,7 @@ import axios, { AxiosError } from 'axios';
 import { TextInput } from 'react-native';
 import { io } from 'socket.io-client';
 import { createFakePush } from '../../../dev/fakePush';
+import { runHeadlessSync } from '../../../src/services/createServices';
 import { createMemoryStorage } from './memoryStorage';
 
 function DateTimeDialog({ label, onChange }) {
@@ -12,6 +13,7 @@ function DateTimeDialog({ label, onChange }) {
 /** Returns a simulated phone. Its storage outlives an app that is launched on it. */
 export function createPhone(server, adapterOverrides) {
   const connectivityListeners = new Set();
+  const backgroundTasks = new Set();
   const sendWithFetch = axios.getAdapter('fetch');
   let isOnline = true;
 
@@ -27,11 +29,16 @@ export function createPhone(server, adapterOverrides) {
       listener(isOnline);
       return () => connectivityListeners.delete(listener);
     },
+    subscribeToBackgroundFetch(task) {
+      backgroundTasks.add(task);
+      return () => backgroundTasks.delete(task);
+    },
     clock: server.clock,
     device: { timezone: 'UTC', currency: 'USD', weekStart: 1, uses24HourClock: true },
     keystore: createMemoryStorage(),
     cacheStorage: createMemoryStorage(),
     queueStorage: createMemoryStorage(),
+    snapshotStorage: createMemoryStorage(),
     push: createFakePush(),
     files: { pickFile: jest.fn(), shareDownload: jest.fn(), shareViewImage: jest.fn() },
     DateTimeDialog,
@@ -51,5 +58,11 @@ export function createPhone(server, adapterOverrides) {
     connectivityListeners.forEach(listener => listener(value));
   }
 
-  return { adapters, sharedFiles, setOnline };
+  /** Wakes the running app, or runs the headless task when there is none. */
+  function runBackgroundFetch() {
+    const [appTask] = backgroundTasks;
+    return appTask ? appTask() : runHeadlessSync(adapters);
+  }
+
+  return { adapters, sharedFiles, setOnline, runBackgroundFetch };
 }

@@ -1,26 +1,40 @@
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../../components/ActionButton';
-import { useRecordTap } from '../../../stores/punchQueue';
-import { showErrorToast } from '../../../utils/toast';
+import { Callout } from '../../../components/Callout';
+import { getErrorText } from '../../../i18n/errorText';
+import { usePunchedInAt } from '../../../stores/punchQueue';
+import { useConfirmedTap } from './useConfirmedTap';
 
 const PROPS_BY_KIND = {
-  in: { icon: 'log-in', variant: 'primary', isLarge: true },
-  out: { icon: 'log-out', variant: 'dark', isLarge: true },
+  in: { icon: 'log-in', variant: 'primary' },
+  out: { icon: 'log-out', variant: 'dark' },
 };
 
-export function PunchButton({ kind, note, isSecondary, onRecorded }) {
+/** The button for the next tap. With `hasSecondaryAction`, "Punch in" stays while punched in. */
+export function PunchButton({ hasSecondaryAction }) {
   const { t } = useTranslation();
-  const recordTap = useRecordTap();
-
-  function handlePress() {
-    recordTap(kind, note).then(isStored => isStored && onRecorded?.(), showErrorToast);
-  }
+  const kind = usePunchedInAt() ? 'out' : 'in';
+  const { mutate: recordTap, error } = useConfirmedTap();
+  const isErrorOutdated = error?.code === 'already_punched_in' && kind === 'in';
 
   return (
-    <ActionButton
-      {...(isSecondary ? { variant: 'secondary' } : PROPS_BY_KIND[kind])}
-      label={t(`punches.action.${kind}`)}
-      onPress={handlePress}
-    />
+    <>
+      {error && !isErrorOutdated ? (
+        <Callout tone="danger" icon="alert-circle" text={getErrorText(error)} />
+      ) : null}
+      <ActionButton
+        {...PROPS_BY_KIND[kind]}
+        isLarge
+        label={t(`punches.action.${kind}`)}
+        onPress={() => recordTap({ kind })}
+      />
+      {hasSecondaryAction && kind === 'out' ? (
+        <ActionButton
+          variant="secondary"
+          label={t('punches.action.in')}
+          onPress={() => recordTap({ kind: 'in' })}
+        />
+      ) : null}
+    </>
   );
 }

@@ -1,22 +1,26 @@
 import { Panel } from '../../../components/Panel';
 import { TimeZoneNote } from '../../../components/TimeZoneNote';
-import { usePunchedInAt } from '../../../stores/punchQueue';
+import { WeekProgress } from '../timesheet/WeekProgress';
+import { NotificationsBanner } from './NotificationsBanner';
 import { PunchButton } from './PunchButton';
 import { PunchStatus } from './PunchStatus';
 import { QueuedTaps } from './QueuedTaps';
+import { useNotificationPresses } from './useNotificationPresses';
 
-/** Home's punch button, with the member's state and unsent taps. */
+/** Home's punch button, with the member's state, week and unsent taps. */
 export function PunchPanel() {
-  const punchedInAt = usePunchedInAt();
+  useNotificationPresses();
 
   return (
     <>
       <Panel isPadded>
         <PunchStatus />
-        <PunchButton kind={punchedInAt ? 'out' : 'in'} />
+        <PunchButton />
+        <WeekProgress />
         <TimeZoneNote />
       </Panel>
       <QueuedTaps />
+      <NotificationsBanner />
     </>
   );
 }

@@ -1,29 +1,20 @@
 import { Page } from '../../../components/Page';
 import { Panel } from '../../../components/Panel';
-import { usePunchedInAt } from '../../../stores/punchQueue';
+import { TimeZoneNote } from '../../../components/TimeZoneNote';
 import { PunchButton } from './PunchButton';
 import { PunchStatus } from './PunchStatus';
 import { QueuedTaps } from './QueuedTaps';
+import { TodayPunches } from './TodayPunches';
 
-export function PunchScreen({ navigation }) {
-  const punchedInAt = usePunchedInAt();
-
+export function PunchScreen() {
   return (
-    <Page
-      footer={
-        <>
-          <PunchButton
-            kind={punchedInAt ? 'out' : 'in'}
-            onRecorded={() => navigation.popTo('Home')}
-          />
-          {punchedInAt ? <PunchButton kind="in" isSecondary /> : null}
-        </>
-      }
-    >
+    <Page footer={<PunchButton hasSecondaryAction />}>
       <Panel isPadded>
         <PunchStatus />
       </Panel>
       <QueuedTaps />
+      <TodayPunches />
+      <TimeZoneNote />
     </Page>
   );
 }

@@ -1,36 +1,43 @@
 import { useTranslation } from 'react-i18next';
-import { Callout } from '../../../components/Callout';
+import { useDebounce } from 'use-debounce';
 import { ListItem } from '../../../components/ListItem';
 import { ListSection } from '../../../components/ListSection';
 import { StatusLabel } from '../../../components/StatusLabel';
 import { useFormat } from '../../../hooks/useFormat';
-import { getErrorText } from '../../../i18n/errorText';
+import { useIsOnline } from '../../../stores/device';
 import { useQueuedTaps } from '../../../stores/punchQueue';
+import { showErrorToast } from '../../../utils/toast';
+import { RefusedTapCallout } from './RefusedTapCallout';
+
+// Online, a tap is normally sent within this time, and listing it would only make the layout jump.
+const PENDING_DISPLAY_DELAY_MS = 2000;
 
 export function QueuedTaps() {
   const { t } = useTranslation();
   const { formatTime, formatInstantDate } = useFormat();
   const { pendingTaps, refusedTaps, dismissTap } = useQueuedTaps();
+  const isOnline = useIsOnline();
+  const hasPendingTaps = pendingTaps.length > 0;
+  const [isDelayed] = useDebounce(hasPendingTaps, PENDING_DISPLAY_DELAY_MS);
 
   return (
     <>
       {refusedTaps.map(tap => (
-        <Callout
+        <RefusedTapCallout
           key={tap.clientId}
-          tone="danger"
-          icon="alert-circle"
-          title={t(`punches.refusedTap.${tap.kind}`, { time: formatTime(tap.deviceTime) })}
-          text={getErrorText(tap.refusal)}
-          action={{ label: t('common.dismiss'), onPress: () => dismissTap(tap) }}
+          tap={tap}
+          onDismiss={() => dismissTap(tap).catch(showErrorToast)}
         />
       ))}
-      {pendingTaps.length > 0 ? (
-        <ListSection>
+      {hasPendingTaps && (isDelayed || !isOnline) ? (
+        <ListSection note={t('punches.pendingHint')}>
           {pendingTaps.map(tap => (
             <ListItem
               key={tap.clientId}
               title={t(`punches.queuedTap.${tap.kind}`, { time: formatTime(tap.deviceTime) })}
-              description={formatInstantDate(tap.deviceTime)}
+              description={[formatInstantDate(tap.deviceTime), tap.note]
+                .filter(Boolean)
+                .join(' · ')}
               right={<StatusLabel tone="warning" label={t('punches.pending')} />}
             />
           ))}

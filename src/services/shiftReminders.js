@@ -1,0 +1,85 @@
+import { formatTime } from '@hourwell/domain/format';
+import { MAX_PAGE_SIZE } from '@hourwell/domain/limits';
+import { listShiftReminders } from '@hourwell/domain/reminders/shiftReminders';
+import { addDaysToDate, getDateInZone } from '@hourwell/domain/time';
+import { i18n } from '../i18n';
+import { readPunchedInAt } from './punchState';
+import { createSerialTask } from './serialTask';
+import { observeQuery, refreshQuery } from './serviceQuery';
+import { ME_QUERY_KEY, REMINDER_SCHEDULE_QUERY_KEY } from './snapshot';
+import { combineStops } from './subscriptions';
+
+// Counted from the date in UTC, which covers last night's shift in every time zone.
+const LOOKBEHIND_DAYS = 2;
+const LOOKAHEAD_DAYS = 7;
+
+async function fetchSchedule({ adapters, api, session }) {
+  const today = getDateInZone(adapters.clock.now(), 'UTC');
+  const params = {
+    memberId: session.store.getState().memberId,
+    from: addDaysToDate(today, -LOOKBEHIND_DAYS),
+    to: addDaysToDate(today, LOOKAHEAD_DAYS),
+    limit: MAX_PAGE_SIZE,
+  };
+
+  const [shiftPage, leavePage] = await Promise.all([
+    api.get('/shifts', params),
+    api.get('/leave-requests', { ...params, state: 'approved' }),
+  ]);
+  return { shifts: shiftPage.items, leaveRequests: leavePage.items };
+}
+
+function listNotifications(services) {
+  const { adapters, queryClient } = services;
+  const schedule = queryClient.getQueryData(REMINDER_SCHEDULE_QUERY_KEY);
+  const timezone = queryClient.getQueryData(ME_QUERY_KEY)?.org.timezone;
+  if (!schedule || !timezone) {
+    return [];
+  }
+
+  const punchedInAt = readPunchedInAt(services);
+  const now = adapters.clock.now();
+  return listShiftReminders({ ...schedule, punchedInAt, timezone, now }).map(
+    ({ kind, shift, dueMs }) => {
+      const instant = kind === 'in' ? shift.start : shift.end;
+      const time = formatTime(instant, timezone, adapters.device.uses24HourClock);
+      return {
+        id: `reminder-${kind}-${dueMs}`,
+        channel: 'reminders',
+        title: i18n.t(`push.reminder.${kind}.title`),
+        body: i18n.t(`push.reminder.${kind}.body`, { time }),
+        data: { link: '/punch' },
+        dueMs,
+      };
+    },
+  );
+}
+
+/** Keeps the system's scheduled reminders in step with the schedule and the punch state. */
+export function createShiftReminders(services) {
+  const { adapters, punchQueue, queryClient, session, snapshot } = services;
+  const queryOptions = {
+    queryKey: REMINDER_SCHEDULE_QUERY_KEY,
+    queryFn: () => fetchSchedule(services),
+    meta: { topics: ['shifts', 'leaveRequests'] },
+  };
+
+  function scheduleReminders() {
+    const isSignedIn = Boolean(session.store.getState().memberId);
+    return adapters.push.replaceScheduled(isSignedIn ? listNotifications(services) : []);
+  }
+  const update = createSerialTask(scheduleReminders);
+
+  function start() {
+    update();
+    return combineStops([
+      observeQuery(queryClient, queryOptions, update),
+      snapshot.subscribe(update),
+      punchQueue.store.subscribe(update),
+      // Removes what a run in progress at sign-out goes on to schedule.
+      update,
+    ]);
+  }
+
+  return { start, refresh: () => refreshQuery(queryClient, queryOptions).then(update) };
+}
