@@ -1,6 +1,13 @@
 import { sumBy } from '../collections.js';
+import { addMonthsToDate } from '../time.js';
 import { getMonth, getNextMonth, listScheduledEntries } from './accrual.js';
 import { addToTotals, calculateBalance, roundDays } from './balance.js';
+
+const PROJECTION_MONTH_COUNT = 12;
+
+export function getProjectionRange(today) {
+  return { from: today, to: addMonthsToDate(today, PROJECTION_MONTH_COUNT) };
+}
 
 /** Returns the balance on `date` if nothing else changes, and what happens to it until then. */
 export function projectBalance(account, date) {

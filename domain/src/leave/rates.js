@@ -9,6 +9,6 @@ export function convertToMonthlyRate(days, period) {
   return period === 'year' ? roundStoredDays(days / MONTHS_PER_YEAR) : days;
 }
 
-export function convertFromMonthlyRate(accrualDaysPerMonth, period) {
-  return period === 'year' ? roundDays(accrualDaysPerMonth * MONTHS_PER_YEAR) : accrualDaysPerMonth;
+export function convertToYearlyRate(accrualDaysPerMonth) {
+  return roundDays(accrualDaysPerMonth * MONTHS_PER_YEAR);
 }

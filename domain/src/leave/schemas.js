@@ -14,8 +14,6 @@ import { roundStoredDays } from './balance.js';
 
 const MAX_BALANCE_DAYS = 9999;
 
-export const BALANCE_SORT_ORDERS = ['name', 'highest', 'lowest'];
-
 const monthlyRateSchema = z
   .number()
   .min(0)
@@ -65,6 +63,6 @@ export const projectionQuerySchema = accountKeySchema.extend({ date: dateSchema 
 export const teamBalanceQuerySchema = memberSearchQuerySchema.extend({
   // The type whose balance `sort` and `atCap` refer to.
   leaveTypeId: idSchema,
-  sort: z.enum(BALANCE_SORT_ORDERS).default('name'),
+  sort: z.enum(['name', 'highest', 'lowest']).default('name'),
   atCap: z.stringbool().default(false),
 });

@@ -1,7 +1,12 @@
 import { convertToMonthlyRate } from './rates.js';
 
 /** The terms of a leave type that is counted and never blocked. */
-export const UNTRACKED_TERMS = { requiresBalance: false, accrualDaysPerMonth: 0, capDays: 0 };
+export const UNTRACKED_TERMS = {
+  requiresBalance: false,
+  accrualDaysPerMonth: 0,
+  capDays: 0,
+  carryOver: true,
+};
 
 export const STARTER_LEAVE_TYPES = [
   {

@@ -2,6 +2,7 @@
 import { DAY_MS, addDaysToDate } from '@hourwell/domain/time';
 import { createInvalidInputError } from '../../errors.js';
 import { assertPermission } from '../members/access.js';
+import { listHolidaysInRange } from './lookup.js';
 
 const LANGUAGE = 'en';
 
@@ -53,5 +54,11 @@ export async function listHolidaySuggestions(context, { country, region, year })
   calendar.init({ country, state: region }, { types: ['public'], timezone: 'UTC' });
   const dates = calendar.getHolidays(year, LANGUAGE).flatMap(listHolidayDates);
   const holidayByDate = new Map(dates.map(holiday => [holiday.date, holiday]));
-  return [...holidayByDate.keys()].sort().map(date => holidayByDate.get(date));
+
+  // A holiday of several days can run into the next year.
+  const range = { from: `${year}-01-01`, to: `${year + 1}-01-31` };
+  const addedDates = (await listHolidaysInRange(context, range)).map(holiday => holiday.date);
+  return [...holidayByDate.keys()]
+    .sort()
+    .map(date => ({ ...holidayByDate.get(date), isAdded: addedDates.includes(date) }));
 }

@@ -1,20 +1,16 @@
-import { findFirstSufficientDate, projectBalance } from '@hourwell/domain/leave/projection';
-import { addMonthsToDate } from '@hourwell/domain/time';
+import {
+  findFirstSufficientDate,
+  getProjectionRange,
+  projectBalance,
+} from '@hourwell/domain/leave/projection';
 import { BadRequestError } from '../../errors.js';
 import { getPermittedMember } from '../members/access.js';
 import { getToday } from '../orgs/calendar.js';
 import { getSettledAccount } from './settlement.js';
 
-const PROJECTION_MONTH_COUNT = 12;
-
-function getProjectionRange(context) {
-  const today = getToday(context);
-  return { from: today, to: addMonthsToDate(today, PROJECTION_MONTH_COUNT) };
-}
-
 export async function getProjection(context, { memberId, leaveTypeId, date }) {
   await getPermittedMember(context, 'records.read', memberId);
-  const { from, to } = getProjectionRange(context);
+  const { from, to } = getProjectionRange(getToday(context));
   if (date < from || date > to) {
     throw new BadRequestError(
       'projection_out_of_range',
@@ -28,5 +24,5 @@ export async function getProjection(context, { memberId, leaveTypeId, date }) {
 /** Returns the first date within a year on which `days` are available, or null. */
 export async function findDateWithAvailableDays(context, { memberId, leaveTypeId, days }) {
   const account = await getSettledAccount(context, { memberId, leaveTypeId });
-  return findFirstSufficientDate(account, days, getProjectionRange(context));
+  return findFirstSufficientDate(account, days, getProjectionRange(getToday(context)));
 }

@@ -29,14 +29,15 @@ function buildAtCapFilter(context) {
   return sql`${accrualDaysPerMonth} > 0 and round(${capDays} - ${unusedDays} - ${laterDays}, 2) <= 0`;
 }
 
-function buildSortKey(context, sort) {
+function buildSortKey(context, sort, { requiresBalance }) {
   const nameKey = { fullName: members.fullName, memberId: members.id };
   if (sort === 'name') {
     return nameKey;
   }
-  // Negating the balance, instead of reversing the order, keeps equal balances sorted by name.
-  const availableDays = buildAccountSum(context, ledgerEntries, ledgerEntries.days);
-  return { sortDays: sort === 'highest' ? sql`-${availableDays}` : availableDays, ...nameKey };
+  const column = requiresBalance ? ledgerEntries.days : ledgerEntries.usedDays;
+  const days = buildAccountSum(context, ledgerEntries, column);
+  // Negating the days, instead of reversing the order, keeps equal balances sorted by name.
+  return { sortDays: sort === 'highest' ? sql`-${days}` : days, ...nameKey };
 }
 
 /** Lists the current staff in the caller's scope, each with their `balances` of every type. */
@@ -51,7 +52,7 @@ export async function listTeamBalances(context, query) {
     await settleMatchingAccounts(context, filter);
   }
 
-  const sortKey = buildSortKey(context, query.sort);
+  const sortKey = buildSortKey(context, query.sort, leaveType);
   const page = await selectPage(
     selectAccountRows(context, { ...sortKey, jobTitle: members.jobTitle }),
     { where: query.atCap ? and(filter, buildAtCapFilter(context)) : filter, sortKey, page: query },

@@ -17,7 +17,7 @@ export function SetupSection() {
     <ListSection title={t('home.setUp')}>
       {needsLeaveTypes ? (
         <MenuItem
-          routeName="NewLeaveType"
+          routeName="LeavePolicy"
           icon="sun"
           title={t('home.addLeaveTypes')}
           description={t('home.addLeaveTypesHint')}

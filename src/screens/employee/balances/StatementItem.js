@@ -1,0 +1,52 @@
+import { formatDateRange } from '@hourwell/domain/format';
+import { roundDays } from '@hourwell/domain/leave/balance';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { ListItem } from '../../../components/ListItem';
+import { StatusLabel } from '../../../components/StatusLabel';
+import { formatChange, formatFullDate } from './balanceText';
+
+function describeSource(t, entry) {
+  if (entry.leaveRequestId) {
+    return formatDateRange(entry.leaveStartDate, entry.leaveEndDate);
+  }
+  if (entry.kind === 'opening') {
+    return t('leave.statement.openingSource', { openingDays: entry.openingDays });
+  }
+  return entry.kind === 'correction' ? t('leave.statement.correctionSource') : entry.reason;
+}
+
+/** One ledger entry. `hasTotal` is false for a leave type that needs no balance. */
+export function StatementItem({ entry, hasTotal }) {
+  const { t } = useTranslation();
+  const { kind, correctedKind, date, actorName, days, withheldDays, availableDays } = entry;
+
+  return (
+    <ListItem
+      title={t(correctedKind ? `leave.corrections.${correctedKind}` : `leave.entryKinds.${kind}`)}
+      description={describeSource(t, entry)}
+      right={
+        <View style={styles.figures}>
+          <AppText variant="strong" tone={days === 0 ? 'neutral' : undefined}>
+            {formatChange(days)}
+          </AppText>
+          {hasTotal ? (
+            <AppText variant="caption">{t('leave.statement.total', { availableDays })}</AppText>
+          ) : null}
+        </View>
+      }
+    >
+      {roundDays(withheldDays) > 0 ? (
+        <StatusLabel tone="warning" label={t('leave.withheld', { withheldDays })} />
+      ) : null}
+      <AppText variant="caption">
+        {[formatFullDate(date), actorName].filter(Boolean).join(' · ')}
+      </AppText>
+    </ListItem>
+  );
+}
+
+const styles = StyleSheet.create({
+  figures: { alignItems: 'flex-end', gap: 2 },
+});
