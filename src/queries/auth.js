@@ -37,3 +37,11 @@ export function useSignOut() {
   const { api, session } = useServices();
   return () => Promise.allSettled([api.post('/auth/logout'), session.clear()]);
 }
+
+/** Unlike `useSignOut`, this device stays signed in unless the server confirms. */
+export function useSignOutAllDevices() {
+  const { session } = useServices();
+  return useApiMutation(api => api.post('/auth/logout', { allDevices: true }), {
+    onSuccess: session.clear,
+  });
+}

@@ -36,7 +36,6 @@ describe('announcements', () => {
     ['employee', 'all', 403],
     ['employee', 'team', 403],
     ['manager', 'all', 403],
-    ['manager', 'team', 201],
     ['hod', 'all', 201],
     ['admin', 'all', 201],
   ]) {
@@ -58,6 +57,12 @@ describe('announcements', () => {
       sendAnnouncement(manager, { audience: 'team', targetId: team.id }),
       /gave 403/,
     );
+  });
+
+  it('returns 409 when no team is named and nobody reports to the sender', async () => {
+    const { admin } = await createOrg(server);
+
+    await assert.rejects(sendAnnouncement(admin, { audience: 'team' }), /gave 409.*no_reports/);
   });
 
   it('returns 404 for a team of another organization', async () => {

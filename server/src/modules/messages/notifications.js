@@ -3,7 +3,6 @@ import { and, eq, ne } from 'drizzle-orm';
 import { matchAny } from '../../db/filters.js';
 import { notifyMembers, sendNotifications } from '../notifications/delivery.js';
 import { deleteNotifications } from '../notifications/inbox.js';
-import { listAudienceIds } from './access.js';
 import { messages, threadMarkers } from './tables.js';
 
 export function getThreadLink(thread) {
@@ -14,10 +13,9 @@ function buildNotification(thread, { body }, title) {
   return { category: 'messages', title, body: getExcerpt(body), link: getThreadLink(thread) };
 }
 
-export async function notifyAudience(context, thread, message) {
-  const memberIds = await listAudienceIds(context, thread);
+export function notifyAudience(context, memberIds, thread, message) {
   const title = `Announcement from ${message.senderName}`;
-  await notifyMembers(context, memberIds, buildNotification(thread, message, title));
+  return notifyMembers(context, memberIds, buildNotification(thread, message, title));
 }
 
 /** A reply goes to the announcement's author, and the author's own reply to those who replied. */

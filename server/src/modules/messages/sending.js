@@ -38,8 +38,11 @@ function sendAnnouncement(context, input) {
     await assertAnnouncementPermission(txContext, input);
 
     const thread = await insertThread(txContext, input);
+    const memberIds = await listAudienceIds(txContext, thread);
+    assertAuthorHasReports(thread, memberIds);
+
     const message = await appendMessage(txContext, thread, input.body);
-    await notifyAudience(txContext, thread, message);
+    await notifyAudience(txContext, memberIds, thread, message);
     await publishThreadChange(txContext, thread);
     return message;
   });
@@ -63,6 +66,16 @@ function assertOtherMember({ actor }, targetId) {
     throw createInvalidInputError([
       { field: 'targetId', rule: 'self_message', message: 'Expected the id of another member' },
     ]);
+  }
+}
+
+function assertAuthorHasReports({ audience, targetId, authorId }, memberIds) {
+  if (audience === 'team' && !targetId && memberIds.length === 0) {
+    throw new ConflictError(
+      'no_reports',
+      `No member reports to ${authorId}; expected a targetId.`,
+      { field: 'targetId' },
+    );
   }
 }
 

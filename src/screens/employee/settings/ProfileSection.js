@@ -1,0 +1,33 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { InitialsAvatar } from '../../../components/InitialsAvatar';
+import { ListItem } from '../../../components/ListItem';
+import { ListSection } from '../../../components/ListSection';
+import { useViewer } from '../../../queries/viewer';
+import { NameSheet } from './NameSheet';
+
+export function ProfileSection() {
+  const { t } = useTranslation();
+  const { fullName, email, role, jobTitle, teamName } = useViewer().member;
+  const [isEditing, setIsEditing] = useState(false);
+
+  return (
+    <>
+      <ListSection
+        title={t('settings.profile')}
+        action={{ label: t('settings.editName'), onPress: () => setIsEditing(true) }}
+        note={t('settings.profileNote')}
+      >
+        <ListItem
+          title={fullName}
+          description={email}
+          left={<InitialsAvatar name={fullName} size={48} />}
+        />
+        <ListItem title={t('settings.role')} value={t(`roles.${role}`)} />
+        <ListItem title={t('settings.jobTitle')} value={jobTitle || t('common.none')} />
+        <ListItem title={t('common.team')} value={teamName ?? t('common.none')} />
+      </ListSection>
+      {isEditing ? <NameSheet fullName={fullName} onClose={() => setIsEditing(false)} /> : null}
+    </>
+  );
+}
