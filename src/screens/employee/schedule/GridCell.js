@@ -30,6 +30,7 @@ export function GridCellText({ style, ...textProps }) {
       variant="caption"
       numberOfLines={1}
       adjustsFontSizeToFit
+      minimumFontScale={0.7}
       style={[styles.text, style]}
       {...textProps}
     />
