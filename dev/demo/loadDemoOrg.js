@@ -3,12 +3,16 @@ import { runTransaction } from '../../server/src/db/transaction.js';
 import { members } from '../../server/src/modules/members/tables.js';
 import { createDemoCompany } from './company.js';
 import { addDemoCorrections } from './corrections.js';
+import { addDemoEmployeeRecords } from './employeeRecords.js';
 import { addDemoLeaveRequests } from './leaveRequests.js';
 import { addDemoLeaveTypes } from './leaveTypes.js';
 import { addDemoMessages } from './messages.js';
 import { markOldNotificationsRead } from './notifications.js';
+import { addDemoPayroll } from './payroll.js';
 import { DEMO_PEOPLE } from './people.js';
 import { addDemoPunches } from './punches.js';
+import { addDemoReports } from './reports.js';
+import { addDemoShiftRequests } from './shiftRequests.js';
 import { addDemoShifts } from './shifts.js';
 
 const DEMO_STEPS = [
@@ -18,6 +22,10 @@ const DEMO_STEPS = [
   addDemoPunches,
   addDemoCorrections,
   addDemoMessages,
+  addDemoShiftRequests,
+  addDemoEmployeeRecords,
+  addDemoPayroll,
+  addDemoReports,
   markOldNotificationsRead,
 ];
 

@@ -19,15 +19,18 @@ function publishChange(context, rooms, topics) {
   broadcastAfterCommit(context, rooms, sockets => sockets.emit('changed', { topics }));
 }
 
-/** Reaches everyone who may read the records of `member`. */
-export function publishMemberChange(context, member, topics) {
-  const managerIds = [member.managerId, member.teamManagerId].filter(Boolean);
-  const rooms = [
-    getMemberRoom(member.id),
+/** Reaches everyone who may read the records of any of `members`. */
+export function publishMembersChange(context, members, topics) {
+  const rooms = members.flatMap(({ id, managerId, teamManagerId }) => [
+    getMemberRoom(id),
     getOrgReadersRoom(context.org.id),
-    ...managerIds.map(getTeamReaderRoom),
-  ];
-  publishChange(context, rooms, topics);
+    ...[managerId, teamManagerId].filter(Boolean).map(getTeamReaderRoom),
+  ]);
+  publishChange(context, [...new Set(rooms)], topics);
+}
+
+export function publishMemberChange(context, member, topics) {
+  publishMembersChange(context, [member], topics);
 }
 
 /** Reaches the listed members only. */

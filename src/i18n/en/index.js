@@ -7,10 +7,13 @@ import leaveRequests from './leaveRequests.json';
 import members from './members.json';
 import messages from './messages.json';
 import notifications from './notifications.json';
+import payroll from './payroll.json';
 import punches from './punches.json';
+import reports from './reports.json';
 import requests from './requests.json';
 import schedule from './schedule.json';
 import settings from './settings.json';
+import staffFiles from './staffFiles.json';
 import timesheets from './timesheets.json';
 
 export const stringBundles = [
@@ -28,4 +31,7 @@ export const stringBundles = [
   schedule,
   messages,
   settings,
+  payroll,
+  reports,
+  staffFiles,
 ];

@@ -5,10 +5,13 @@ import { leaveRoutes } from './leave';
 import { leaveRequestRoutes } from './leaveRequests';
 import { staffRoutes } from './members';
 import { messageRoutes } from './messages';
+import { payrollRoutes } from './payroll';
 import { punchRoutes } from './punches';
+import { reportRoutes } from './reports';
 import { requestRoutes } from './requests';
 import { scheduleRoutes } from './schedule';
 import { settingsRoutes } from './settings';
+import { staffFileRoutes } from './staffFiles';
 import { timesheetRoutes } from './timesheets';
 
 /**
@@ -27,6 +30,9 @@ export const memberRoutes = [
   ...scheduleRoutes,
   ...messageRoutes,
   ...settingsRoutes,
+  ...payrollRoutes,
+  ...reportRoutes,
+  ...staffFileRoutes,
 ];
 
 export function listPermittedRoutes(member) {

@@ -14,7 +14,9 @@ export function HomeMenu() {
           <MenuItem routeName="Attendance" icon="user-check" />
           <MenuItem routeName="TeamTimesheets" icon="clipboard" />
           <MenuItem routeName="TeamBalances" icon="layers" />
-          <MenuItem routeName="InviteMember" icon="user-plus" />
+          <MenuItem routeName="Employees" icon="users" />
+          <MenuItem routeName="Reports" icon="bar-chart-2" />
+          <MenuItem routeName="Payroll" icon="credit-card" />
         </ListSection>
       ) : null}
       <ListSection title={t('home.work')}>
@@ -30,6 +32,7 @@ export function HomeMenu() {
         <MenuItem routeName="LeavePolicy" icon="book-open" />
       </ListSection>
       <ListSection title={t('home.account')}>
+        <MenuItem routeName="MyPay" icon="file-text" />
         <MenuItem routeName="Settings" icon="settings" />
       </ListSection>
     </>
