@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import { DAY_MS, HOUR_MS } from '@hourwell/domain/time';
+import { eq } from 'drizzle-orm';
 import { getBody } from '../../../testing/apiClient.js';
 import { createCompany, createMember, createOrg } from '../../../testing/factories/company.js';
 import {
@@ -12,8 +13,10 @@ import { listDeliveredEmails } from '../../../testing/deliveredEmails.js';
 import { connectSocket } from '../../../testing/socketClient.js';
 import { startTestServer } from '../../../testing/testServer.js';
 import { waitUntil } from '../../../testing/waitUntil.js';
+import { members, teams } from '../members/tables.js';
 
 const server = await startTestServer();
+const { db } = server.context;
 
 async function listItems(member, path, query) {
   return (await getBody(member.get(path, query))).items;
@@ -27,8 +30,12 @@ async function listNotificationTitles(member) {
   return (await listItems(member, '/notifications')).map(item => item.title);
 }
 
-function createTeam(admin, fields) {
-  return getBody(admin.post('/teams', { name: 'Dock', ...fields }));
+async function createTeam({ orgId }, fields) {
+  const [team] = await db
+    .insert(teams)
+    .values({ orgId, name: 'Dock', ...fields })
+    .returning();
+  return team;
 }
 
 describe('announcements', () => {
@@ -197,7 +204,7 @@ describe('direct threads', () => {
 
   it('returns 409 for a deactivated recipient', async () => {
     const { admin, employee } = await createCompany(server);
-    await getBody(admin.post(`/members/${employee.id}/deactivate`));
+    await db.update(members).set({ status: 'inactive' }).where(eq(members.id, employee.id));
 
     await assert.rejects(sendDirectMessage(admin, employee), /gave 409.*recipient_inactive/);
   });

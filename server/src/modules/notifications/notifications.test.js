@@ -1,12 +1,15 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
+import { eq } from 'drizzle-orm';
 import { getBody } from '../../../testing/apiClient.js';
 import { listDeliveredEmails } from '../../../testing/deliveredEmails.js';
 import { createCompany, createOrg } from '../../../testing/factories/company.js';
 import { startTestServer } from '../../../testing/testServer.js';
+import { members } from '../members/tables.js';
 import { notifyMembers } from './delivery.js';
 
 const server = await startTestServer();
+const { db } = server.context;
 
 function notifyMember(member, title = 'Leave approved') {
   const context = { ...server.context, org: { id: member.orgId } };
@@ -55,8 +58,8 @@ describe('delivery', () => {
   }
 
   it('skips a deactivated member', async () => {
-    const { admin, employee } = await createCompany(server);
-    await getBody(admin.post(`/members/${employee.id}/deactivate`));
+    const { employee } = await createCompany(server);
+    await db.update(members).set({ status: 'inactive' }).where(eq(members.id, employee.id));
 
     await notifyMember(employee);
 
