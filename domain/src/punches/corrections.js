@@ -1,5 +1,6 @@
 // A change is `{ punchId?, inAt, outAt }` or `{ punchId, isVoid: true }`. Without `punchId` it adds
 // a punch, and a null `outAt` leaves the end of the punch as it is.
+import { HOUR_MS } from '../time.js';
 
 /** Returns 'add', 'void', 'close' or 'edit'. `punch` is the changed punch, if any. */
 export function getChangeAction(change, punch) {
@@ -23,4 +24,9 @@ export function findTimesViolation({ inAt, outAt }, now) {
     return 'punch_ends_before_start';
   }
   return (outAt ?? inAt) > now ? 'punch_in_future' : null;
+}
+
+/** Returns the length of a closed punch, before any break is deducted. */
+export function getPunchHours({ inAt, outAt }) {
+  return (new Date(outAt) - new Date(inAt)) / HOUR_MS;
 }

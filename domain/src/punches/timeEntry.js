@@ -1,5 +1,26 @@
-// Converts the date and HH:mm times of a correction form to instants.
-import { addDaysToDate, getDateInZone, getInstantInZone, getTimeInZone } from '../time.js';
+// An entry is the `{ date, inTime, outTime }` of a correction form, with times as HH:mm.
+import { HOUR_MS, addDaysToDate, getDateInZone, getInstantInZone, getTimeInZone } from '../time.js';
+
+const DEFAULT_IN_TIME = '09:00';
+const DEFAULT_LENGTH_MS = 8 * HOUR_MS;
+
+/** Returns the times to offer for a missing punch on a date with these published shifts. */
+export function getMissingPunchTimes({ date, shifts: [shift] }, timezone) {
+  return shift
+    ? { inAt: shift.start, outAt: shift.end }
+    : { inAt: getInstantInZone(date, DEFAULT_IN_TIME, timezone) };
+}
+
+/** An unknown end is put 8 h from the known one, but not after `now` once the punch has started. */
+export function getInitialEntry({ inAt, outAt }, now, timezone) {
+  const inMs = inAt ? new Date(inAt).getTime() : new Date(outAt) - DEFAULT_LENGTH_MS;
+  const defaultOutMs = Math.min(inMs + DEFAULT_LENGTH_MS, now > inMs ? now : Infinity);
+  return {
+    date: getDateInZone(inMs, timezone),
+    inTime: getTimeInZone(inMs, timezone),
+    outTime: getTimeInZone(outAt ?? defaultOutMs, timezone),
+  };
+}
 
 /** Returns the first instant after `inAt` at which the clock shows `outTime`. */
 export function getOutInstant(inAt, outTime, timezone) {

@@ -45,6 +45,7 @@ export async function listConflicts(context, query) {
       await buildListFilter(context, 'records.read', query),
     ),
     sortKey: { deviceTime: taps.deviceTime, id: taps.id },
+    descending: true,
     page: query,
   });
 }

@@ -29,7 +29,11 @@ async function addDetails(context, rows) {
     const items = await handlerByKind[kind].loadDetails(context, kindRows);
     items.forEach(details => detailsById.set(details.id, details));
   }
-  return rows.map(row => ({ ...row, ...detailsById.get(row.id) }));
+  return rows.map(row => ({
+    ...row,
+    ...detailsById.get(row.id),
+    isSelfDecided: row.deciderId === row.memberId && row.state !== 'cancelled',
+  }));
 }
 
 /** Returns the requests that match `filter` as the API lists them, oldest first. Checks no permission. */

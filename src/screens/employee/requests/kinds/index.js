@@ -1,0 +1,7 @@
+import { punchCorrection } from './punchCorrection';
+
+/**
+ * How each kind of request is shown: `getTitleKey(request)` names its string, `Lines` fills its list
+ * row, and `Sections` its detail screen and decision sheet.
+ */
+export const viewByKind = { punchCorrection };
