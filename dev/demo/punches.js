@@ -1,34 +1,83 @@
-import { MINUTE_MS, getInstantInZone, getWeekday, listDates } from '@hourwell/domain/time';
+import { createHash } from 'node:crypto';
+import { getExpectedTimes } from '@hourwell/domain/hours/projection';
+import { MINUTE_MS, addDaysToDate } from '@hourwell/domain/time';
 import { insertRows } from '../../server/src/db/insertion.js';
-import { listLeaveDates } from '../../server/src/modules/leaveRequests/lookup.js';
 import { punches } from '../../server/src/modules/punches/tables.js';
+import { loadMemberHours } from '../../server/src/modules/timesheets/memberHours.js';
 import { HISTORY_WEEK_COUNT } from './company.js';
 
-function buildPunch({ org, now }, { member, date }, index) {
-  const getInstant = (time, offsetMinutes) =>
-    new Date(getInstantInZone(date, time, org.timezone).getTime() + offsetMinutes * MINUTE_MS);
-  const inAt = getInstant('09:00', ((index * 7) % 11) - 7);
-  const outAt = getInstant('17:00', ((index * 5) % 13) - 6);
-  const closingFields = outAt <= now ? { outAt, status: 'closed' } : { status: 'open' };
-  return { orgId: org.id, memberId: member.id, inAt, source: 'app', ...closingFields };
+// The share of a person's shifts, in percent.
+const DEFAULT_RATES = { latePct: 5, overtimePct: 3, absentPct: 0 };
+const RATES_BY_KEY = {
+  elena: { overtimePct: 15 },
+  jose: { overtimePct: 60 },
+  linh: { overtimePct: 35 },
+  caleb: { overtimePct: 45 },
+  samira: { latePct: 40, absentPct: 4 },
+  noah: { latePct: 25, absentPct: 6 },
+  isaac: { latePct: 20, absentPct: 4 },
+};
+
+// The number of dates without punches, counting back from today. Elena is the login who tries the
+// punch button, and addDemoCorrections gives the others their flagged punches.
+const EMPTY_DATE_COUNT_BY_KEY = { elena: 1, kofi: 3, tamsin: 3, owen: 3 };
+
+/** Returns a function that gives the same sequence of integers, `min` to `max`, for one `seed`. */
+function createRandomSource(seed) {
+  let callCount = 0;
+  return function getRandomInt(min, max) {
+    callCount += 1;
+    const hash = createHash('sha256').update(`${seed}:${callCount}`).digest();
+    return min + (hash.readUInt32BE() % (max - min + 1));
+  };
 }
 
+/** Returns the times that a person punched for a shift, or null when they did not work it. */
+function simulateShift(memberKey, shift, { date, leave }) {
+  const getRandomInt = createRandomSource(`${memberKey}:${date}`);
+  const rates = { ...DEFAULT_RATES, ...RATES_BY_KEY[memberKey] };
+  const isSampled = ratePct => getRandomInt(1, 100) <= ratePct;
+  const { inAt, outAt } = getExpectedTimes(shift, leave);
+  if (inAt >= outAt || isSampled(rates.absentPct)) {
+    return null;
+  }
+
+  const inOffsetMin = isSampled(rates.latePct) ? getRandomInt(7, 28) : getRandomInt(-2, 4);
+  const outOffsetMin = isSampled(rates.overtimePct) ? getRandomInt(40, 110) : getRandomInt(-3, 1);
+  return {
+    inAt: new Date(inAt.getTime() + inOffsetMin * MINUTE_MS),
+    outAt: new Date(outAt.getTime() + outOffsetMin * MINUTE_MS),
+  };
+}
+
+function buildMemberPunches({ org, now, today, memberByKey }, memberKey, days) {
+  const lastDate = addDaysToDate(today, -(EMPTY_DATE_COUNT_BY_KEY[memberKey] ?? 0));
+  const punchTimes = days
+    .filter(day => day.date <= lastDate)
+    .flatMap(day => day.shifts.map(shift => simulateShift(memberKey, shift, day)))
+    .filter(times => times && times.inAt <= now);
+
+  return punchTimes.map((times, index) => {
+    const outAt = new Date(Math.min(times.outAt, punchTimes[index + 1]?.inAt ?? Infinity));
+    return {
+      orgId: org.id,
+      memberId: memberByKey[memberKey].id,
+      source: 'app',
+      inAt: times.inAt,
+      deviceInAt: times.inAt,
+      ...(outAt <= now ? { status: 'closed', outAt, deviceOutAt: outAt } : { status: 'open' }),
+    };
+  });
+}
+
+/** Adds punches that follow the published shifts, with some lateness, overtime and absence. */
 export async function addDemoPunches(demo) {
   const context = demo.createContext('amara');
-  const staff = Object.values(demo.memberByKey);
   const range = { from: demo.getDate(-HISTORY_WEEK_COUNT, 0), to: demo.today };
-  const leaveDates = await listLeaveDates(context, {
-    ...range,
-    memberIds: staff.map(({ id }) => id),
-  });
-  const isWorked = ({ member, date }) =>
-    member.workingWeekdays.includes(getWeekday(date)) &&
-    !leaveDates.some(leave => leave.memberId === member.id && leave.date === date);
+  const staffHours = await loadMemberHours(context, Object.values(demo.memberByKey), range);
 
-  const rows = staff
-    .flatMap(member => listDates(range).map(date => ({ member, date })))
-    .filter(isWorked)
-    .map((workday, index) => buildPunch(demo, workday, index))
-    .filter(punch => punch.inAt <= demo.now);
+  const rows = Object.keys(demo.memberByKey).flatMap((memberKey, index) =>
+    buildMemberPunches(demo, memberKey, staffHours[index].days),
+  );
   await insertRows(context, punches, rows);
 }

@@ -1,4 +1,3 @@
-import { keepPreviousData } from '@tanstack/react-query';
 import { useApiList, useApiMutation, useApiQuery } from './api';
 
 /** Every topic that can change a member's hours or attendance. */
@@ -12,7 +11,8 @@ export function useTeamTimesheets(params) {
   return useApiList('/team-timesheets', {
     params,
     topics: HOURS_TOPICS,
-    placeholderData: keepPreviousData,
+    // Keeps the list in place while another filter of the same week loads.
+    placeholderData: previous => (previous?.pages[0].from === params.date ? previous : undefined),
   });
 }
 

@@ -1,43 +1,63 @@
-import { formatDate, formatHours } from '@hourwell/domain/format';
 import { getWeekRange } from '@hourwell/domain/time';
+import { useLayoutEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListItem } from '../../../components/ListItem';
 import { ListSection } from '../../../components/ListSection';
-import { MetricRow } from '../../../components/MetricRow';
 import { Page } from '../../../components/Page';
 import { QueryView } from '../../../components/QueryView';
+import { TimeZoneNote } from '../../../components/TimeZoneNote';
 import { WeekStepper } from '../../../components/WeekStepper';
 import { useDateParam } from '../../../hooks/useDateParam';
 import { useTimesheet } from '../../../queries/timesheets';
 import { useViewer } from '../../../queries/viewer';
+import { DayListItem } from './DayListItem';
+import { DaySheet } from './DaySheet';
+import { WeekTotals } from './WeekTotals';
 
-export function TimesheetScreen() {
+export function TimesheetScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { member, org } = useViewer();
   const [date, setDate] = useDateParam();
-  const timesheetQuery = useTimesheet(member.id, getWeekRange(date, org.weekStart));
+  const memberId = route.params?.memberId ?? member.id;
+  const timesheetQuery = useTimesheet(memberId, getWeekRange(date, org.weekStart));
+
+  const title =
+    memberId === member.id
+      ? t('screens.Timesheet')
+      : (timesheetQuery.data?.fullName ?? t('timesheets.title'));
+  useLayoutEffect(() => navigation.setOptions({ title }), [navigation, title]);
 
   return (
     <Page>
       <WeekStepper date={date} onChange={setDate} />
       <QueryView query={timesheetQuery}>
-        {({ dailyTotals, totalHours }) => (
+        {timesheet => (
           <>
-            <MetricRow
-              metrics={[{ label: t('timesheets.weekTotal'), value: formatHours(totalHours) }]}
-            />
-            <ListSection>
-              {dailyTotals.map(day => (
-                <ListItem
-                  key={day.date}
-                  title={formatDate(day.date)}
-                  value={formatHours(day.hours)}
-                />
-              ))}
-            </ListSection>
+            <WeekTotals timesheet={timesheet} />
+            <DayList timesheet={timesheet} />
+            <TimeZoneNote />
           </>
         )}
       </QueryView>
     </Page>
+  );
+}
+
+function DayList({ timesheet }) {
+  const { t } = useTranslation();
+  const { org } = useViewer();
+  const [selectedDate, setSelectedDate] = useState(null);
+  const selectedDay = timesheet.dailyTotals.find(day => day.date === selectedDate);
+
+  return (
+    <>
+      <ListSection note={t('timesheets.overtimeRule', { hours: org.overtimeWeeklyHours })}>
+        {timesheet.dailyTotals.map(day => (
+          <DayListItem key={day.date} day={day} onPress={() => setSelectedDate(day.date)} />
+        ))}
+      </ListSection>
+      {selectedDay ? (
+        <DaySheet timesheet={timesheet} day={selectedDay} onClose={() => setSelectedDate(null)} />
+      ) : null}
+    </>
   );
 }

@@ -77,7 +77,7 @@ function WeekSummary({ timesheet: { dailyTotals, totalHours, scheduledHours, unr
           : t('timesheets.progress.hours', { totalHours })}
       </AppText>
       {unreviewedHours > 0 ? (
-        <AppText variant="detail" tone="warning">
+        <AppText variant="detail" tone="info">
           {t('timesheets.unreviewedHours', { hours: unreviewedHours })}
         </AppText>
       ) : null}
