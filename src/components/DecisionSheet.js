@@ -4,13 +4,27 @@ import { useApiForm } from '../hooks/useApiForm';
 import { showToast } from '../utils/toast';
 import { ActionButton } from './ActionButton';
 import { ButtonRow } from './ButtonRow';
+import { Callout } from './Callout';
 import { FormFailure } from './form/FormFailure';
 import { FormTextInput } from './form/FormTextInput';
 import { ModalSheet } from './ModalSheet';
 
-/** Approves or denies a request through `mutation`. `children` describe the request. */
-export function DecisionSheet({ title, subtitle, mutation, onClose, children }) {
+/** Returns `{ state, deciderName, comment }` when the request ended without this sheet. */
+function findEarlierOutcome(request, { error, isPending, isSuccess }) {
+  if (error?.code === 'already_decided') {
+    return error.details;
+  }
+  const isOwnDecision = isPending || isSuccess;
+  return request && request.state !== 'pending' && !isOwnDecision ? request : null;
+}
+
+/**
+ * Approves or denies a request through `mutation`. `children` describe the request. An earlier
+ * decision is shown when the server refuses this one, or at once given the optional live `request`.
+ */
+export function DecisionSheet({ title, subtitle, request, mutation, onClose, children }) {
   const { t } = useTranslation();
+  const earlierOutcome = findEarlierOutcome(request, mutation);
   const form = useApiForm({
     schema: decisionSchema,
     defaultValues: { comment: '' },
@@ -22,8 +36,27 @@ export function DecisionSheet({ title, subtitle, mutation, onClose, children }) 
   });
 
   return (
-    <ModalSheet title={title} subtitle={subtitle} hasUnsavedInput={form.isDirty} onClose={onClose}>
+    <ModalSheet
+      title={title}
+      subtitle={subtitle}
+      hasUnsavedInput={form.isDirty && !earlierOutcome}
+      onClose={onClose}
+    >
       {children}
+      {earlierOutcome ? (
+        <EarlierOutcome outcome={earlierOutcome} onClose={onClose} />
+      ) : (
+        <DecisionFields form={form} />
+      )}
+    </ModalSheet>
+  );
+}
+
+function DecisionFields({ form }) {
+  const { t } = useTranslation();
+
+  return (
+    <>
       <FormTextInput form={form} name="comment" label={t('decision.comment')} />
       <FormFailure form={form} />
       <ButtonRow>
@@ -39,6 +72,25 @@ export function DecisionSheet({ title, subtitle, mutation, onClose, children }) 
           onPress={() => form.submit({ decision: 'approved' })}
         />
       </ButtonRow>
-    </ModalSheet>
+    </>
+  );
+}
+
+function EarlierOutcome({ outcome: { state, deciderName, comment }, onClose }) {
+  const { t } = useTranslation();
+
+  return (
+    <>
+      <Callout
+        tone="info"
+        title={
+          deciderName
+            ? t(`decision.earlier.${state}`, { deciderName })
+            : t('errors.already_decided', { state })
+        }
+        text={comment ? t('decision.quotedComment', { comment }) : undefined}
+      />
+      <ActionButton variant="secondary" label={t('common.done')} onPress={onClose} />
+    </>
   );
 }

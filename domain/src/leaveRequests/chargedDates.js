@@ -4,21 +4,23 @@ import { getWeekRange, getWeekday, listDates } from '../time.js';
 export const HALF_DAY = 0.5;
 
 function listWorkingDatesInWeek(dates, weekShiftDates, { weekdayPeriods, holidays }) {
-  const workingDates = dates.filter(date => weekShiftDates.includes(date));
+  const shiftDates = dates.filter(date => weekShiftDates.includes(date));
+  const otherDates = dates.filter(
+    date => !shiftDates.includes(date) && !holidays.some(holiday => holiday.date === date),
+  );
 
-  for (const date of dates) {
+  const regularDates = [];
+  for (const date of otherDates) {
     const { workingWeekdays } = weekdayPeriods.findLast(period => period.from <= date);
-    const isRegularDate =
-      workingWeekdays.includes(getWeekday(date)) &&
-      !weekShiftDates.includes(date) &&
-      !holidays.some(holiday => holiday.date === date);
-    const isWeekFull =
-      Math.max(weekShiftDates.length, workingDates.length) >= workingWeekdays.length;
-    if (isRegularDate && !isWeekFull) {
-      workingDates.push(date);
+    const isWorkingWeekday = candidate => workingWeekdays.includes(getWeekday(candidate));
+    // The filter leaves out dates that were taken under an earlier period's weekdays.
+    const chargedCount = shiftDates.length + regularDates.filter(isWorkingWeekday).length;
+    const isWeekFull = Math.max(weekShiftDates.length, chargedCount) >= workingWeekdays.length;
+    if (isWorkingWeekday(date) && !isWeekFull) {
+      regularDates.push(date);
     }
   }
-  return workingDates.sort();
+  return [...shiftDates, ...regularDates].sort();
 }
 
 /**

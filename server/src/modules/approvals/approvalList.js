@@ -18,10 +18,11 @@ export async function listApprovals(context, query) {
   return { ...page, items: page.items.map(request => ({ ...request, kind: 'leave' })) };
 }
 
-/** Returns the number of requests that the caller may decide now, by kind. */
+/** Returns the number of requests that the caller may decide now, in total and by kind. */
 export async function countApprovals(context) {
   assertPermission(context, 'requests.decide');
 
   const filter = and(VIEWS.pending.filter, buildDecisionFilter(context));
-  return { leave: await countLeaveRequests(context, filter) };
+  const leave = await countLeaveRequests(context, filter);
+  return { total: leave, leave };
 }

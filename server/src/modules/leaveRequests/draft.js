@@ -5,6 +5,7 @@ import { areRequestsOverlapping } from '@hourwell/domain/leaveRequests/rules';
 import { and, eq } from 'drizzle-orm';
 import { ConflictError } from '../../errors.js';
 import { assertDaysAvailable, getBalance } from '../leave/ledger.js';
+import { findDateWithAvailableDays } from '../leave/projection.js';
 import { getLeaveType } from '../leave/types.js';
 import { assertDecisionPermission } from '../members/approvers.js';
 import { attachChargedDates, buildRangeFilter, listActiveRequests } from './storage.js';
@@ -38,7 +39,7 @@ export async function assertDraftAllowed(context, draft) {
   assertHasWorkingDay(draft.fields);
   await assertNoOverlap(context, draft);
   if (draft.balance) {
-    assertDaysAvailable(draft.balance, draft.fields.days);
+    await assertBalanceSufficient(context, draft);
   }
 }
 
@@ -78,5 +79,16 @@ async function assertNoOverlap(context, { fields, chargedDates }) {
       `Request ${id} already covers ${startDate} to ${endDate}.`,
       { leaveRequestId: id, leaveTypeName: leaveType.name, state, startDate, endDate },
     );
+  }
+}
+
+async function assertBalanceSufficient(context, { balance, fields }) {
+  try {
+    assertDaysAvailable(balance, fields.days);
+  } catch (error) {
+    if (error.code === 'insufficient_balance') {
+      error.details.availableOn = await findDateWithAvailableDays(context, fields);
+    }
+    throw error;
   }
 }

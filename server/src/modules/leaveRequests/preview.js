@@ -26,6 +26,7 @@ export async function previewLeaveRequest(context, input) {
 
   return {
     days: fields.days,
+    halfDayPart: fields.halfDayPart,
     dates: explainDates(fields, chargedDates, calendar.holidays),
     balance: balance && {
       beforeDays: balance.availableDays,

@@ -1,8 +1,7 @@
 import { MenuItem } from '../../../components/MenuItem';
-import { useApprovals } from '../../../queries/leaveRequests';
+import { useApprovalCounts } from '../../../queries/approvals';
 
 export function ApprovalsMenuItem() {
-  return (
-    <MenuItem routeName="Approvals" icon="check-square" count={useApprovals().data?.items.length} />
-  );
+  const count = useApprovalCounts().data?.total;
+  return <MenuItem routeName="Approvals" icon="check-square" count={count} />;
 }

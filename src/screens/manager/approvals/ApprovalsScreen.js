@@ -1,34 +1,53 @@
-import { formatDateRange, formatDays } from '@hourwell/domain/format';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { InitialsAvatar } from '../../../components/InitialsAvatar';
-import { ListItem } from '../../../components/ListItem';
+import { ActionButton } from '../../../components/ActionButton';
+import { FilterTabs } from '../../../components/FilterTabs';
 import { QueryList } from '../../../components/QueryList';
-import { useApprovals } from '../../../queries/leaveRequests';
+import { useApprovalCounts, useApprovals } from '../../../queries/approvals';
+import { LeaveApprovalItem } from './LeaveApprovalItem';
 import { LeaveDecisionSheet } from './LeaveDecisionSheet';
 
-export function ApprovalsScreen() {
+export function ApprovalsScreen({ navigation }) {
   const { t } = useTranslation();
-  const approvalsQuery = useApprovals();
+  const [view, setView] = useState('pending');
   const [selectedRequest, setSelectedRequest] = useState(null);
+  const approvalsQuery = useApprovals({ view });
+  const counts = useApprovalCounts().data;
+
+  const tabs = [
+    { value: 'pending', label: t('approvals.pending.tab'), count: counts?.total },
+    { value: 'history', label: t('approvals.history.tab') },
+  ];
+
+  function openRequest(request) {
+    if (request.state === 'pending') {
+      setSelectedRequest(request);
+    } else {
+      navigation.navigate('LeaveRequest', { id: request.id });
+    }
+  }
 
   return (
     <>
       <QueryList
         query={approvalsQuery}
+        header={<FilterTabs options={tabs} value={view} onChange={setView} />}
         empty={{
           icon: 'check-circle',
-          title: t('leaveRequests.noApprovals'),
-          text: t('leaveRequests.noApprovalsHint'),
+          title: t(`approvals.${view}.empty`),
+          text: t(`approvals.${view}.emptyHint`),
         }}
         renderItem={({ item }) => (
-          <ListItem
-            title={item.fullName}
-            description={`${formatDateRange(item.startDate, item.endDate)} · ${formatDays(item.days)}`}
-            left={<InitialsAvatar name={item.fullName} />}
-            onPress={() => setSelectedRequest(item)}
-          />
+          <LeaveApprovalItem request={item} onPress={() => openRequest(item)} />
         )}
+        footer={
+          <ActionButton
+            variant="secondary"
+            icon="plus"
+            label={t('screens.RecordLeave')}
+            onPress={() => navigation.navigate('RecordLeave')}
+          />
+        }
       />
       {selectedRequest ? (
         <LeaveDecisionSheet request={selectedRequest} onClose={() => setSelectedRequest(null)} />

@@ -1,26 +1,40 @@
-import { formatDateRange, formatDays } from '@hourwell/domain/format';
 import { DecisionSheet } from '../../../components/DecisionSheet';
-import { ListItem } from '../../../components/ListItem';
 import { ListSection } from '../../../components/ListSection';
-import { useDecideLeaveRequest } from '../../../queries/leaveRequests';
+import { QueryView } from '../../../components/QueryView';
+import {
+  useDecideLeaveRequest,
+  useLeaveImpact,
+  useLeaveRequest,
+} from '../../../queries/leaveRequests';
+import { LeaveDaysItem } from '../../employee/leaveRequests/LeaveDaysItem';
+import { useLeaveDatesFormatter } from '../../employee/leaveRequests/useLeaveDatesFormatter';
+import { LeaveImpact } from './LeaveImpact';
 
-export function LeaveDecisionSheet({ request, onClose }) {
+/** `request` is a list item, which is shown until the request's live detail has loaded. */
+export function LeaveDecisionSheet({ request: listedRequest, onClose }) {
+  const formatLeaveDates = useLeaveDatesFormatter();
+  const request = useLeaveRequest(listedRequest.id).data ?? listedRequest;
+  const impactQuery = useLeaveImpact(request.id);
   const decideRequest = useDecideLeaveRequest(request.id);
 
   return (
     <DecisionSheet
       title={request.fullName}
       subtitle={request.leaveTypeName}
+      request={request}
       mutation={decideRequest}
       onClose={onClose}
     >
       <ListSection>
-        <ListItem
-          title={formatDateRange(request.startDate, request.endDate)}
+        <LeaveDaysItem
+          title={formatLeaveDates(request)}
           description={request.reason}
-          value={formatDays(request.days)}
+          request={request}
         />
       </ListSection>
+      {request.state === 'pending' ? (
+        <QueryView query={impactQuery}>{impact => <LeaveImpact impact={impact} />}</QueryView>
+      ) : null}
     </DecisionSheet>
   );
 }
