@@ -39,3 +39,17 @@ export function formatDays(days) {
   const roundedDays = roundDecimal(days, 2);
   return `${roundedDays} ${Math.abs(roundedDays) === 1 ? 'day' : 'days'}`;
 }
+
+// Constructing a NumberFormat is slow on Hermes, so each currency has one.
+const moneyFormatByCurrency = {};
+
+/** Shows 2 decimals, or up to 4 for an hourly rate that has them. */
+export function formatMoney(amount, currency) {
+  moneyFormatByCurrency[currency] ??= new Intl.NumberFormat('en', {
+    style: 'currency',
+    currency,
+    minimumFractionDigits: 2,
+    maximumFractionDigits: 4,
+  });
+  return moneyFormatByCurrency[currency].format(amount);
+}

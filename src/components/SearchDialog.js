@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Modal, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useColumnPadding } from '../hooks/useLayout';
 import { colors, spacing } from '../theme/tokens';
@@ -39,7 +39,7 @@ export function SearchDialog({
       navigationBarTranslucent
       onRequestClose={onClose}
     >
-      <View style={styles.dialog}>
+      <KeyboardAvoidingView behavior="padding" style={styles.dialog}>
         <View style={[styles.header, { paddingTop: top + spacing.sm, paddingHorizontal }]}>
           <DialogHeader title={title} onClose={onClose} />
           <SearchInput onSearch={onSearch} />
@@ -66,7 +66,7 @@ export function SearchDialog({
             />
           )}
         />
-      </View>
+      </KeyboardAvoidingView>
     </Modal>
   );
 }

@@ -1,21 +1,8 @@
-import { formatDate, formatTime } from '@hourwell/domain/format';
+import { formatDate, formatMoney, formatTime } from '@hourwell/domain/format';
 import { getDateInZone } from '@hourwell/domain/time';
 import { useMemo } from 'react';
 import { useViewer } from '../queries/viewer';
 import { useAdapters } from '../stores/device';
-
-// Constructing a NumberFormat is slow on Hermes, so each currency has one.
-const moneyFormatByCurrency = {};
-
-function formatMoney(amount, currency) {
-  moneyFormatByCurrency[currency] ??= new Intl.NumberFormat('en', {
-    style: 'currency',
-    currency,
-    minimumFractionDigits: 2,
-    maximumFractionDigits: 4,
-  });
-  return moneyFormatByCurrency[currency].format(amount);
-}
 
 /** Returns the formatters that depend on the organization or on the device's clock setting. */
 export function useFormat() {

@@ -1,3 +1,4 @@
+import querystring from 'node:querystring';
 import { MAX_UPLOAD_BYTES } from '@hourwell/domain/limits';
 import multer from 'multer';
 import { TooLargeError, createInvalidInputError } from '../errors.js';
@@ -17,6 +18,8 @@ export function requireUpload(req, res, next) {
       const message = error?.message ?? 'Expected a multipart file';
       next(createInvalidInputError([{ field: 'file', message }]));
     } else {
+      // React Native's FormData percent-encodes file names.
+      req.file.originalname = querystring.unescape(req.file.originalname);
       next();
     }
   });
