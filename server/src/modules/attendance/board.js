@@ -1,7 +1,7 @@
 import { calculateMinutesLate } from '@hourwell/domain/attendance/lateness';
 import { ATTENDANCE_STATUSES } from '@hourwell/domain/attendance/schemas';
 import { groupBy } from '@hourwell/domain/collections';
-import { and, count, eq, getTableColumns, sql } from 'drizzle-orm';
+import { and, count, eq, sql } from 'drizzle-orm';
 import { matchAny } from '../../db/filters.js';
 import { selectPage } from '../../db/pagination.js';
 import { listLeaveDates } from '../leaveRequests/lookup.js';
@@ -19,6 +19,21 @@ import {
   selectClosedPunches,
 } from './status.js';
 
+// Up to this size, reading a group's own records is faster than reading the organization's day.
+const SMALL_GROUP_SIZE = 500;
+
+const sortKey = { fullName: members.fullName, memberId: members.id };
+
+/** Returns the ids of the members who match `where`, or undefined when there are too many. */
+async function findSmallGroupIds({ db }, where) {
+  const rows = await db
+    .select({ id: members.id })
+    .from(members)
+    .where(where)
+    .limit(SMALL_GROUP_SIZE + 1);
+  return rows.length > SMALL_GROUP_SIZE ? undefined : rows.map(row => row.id);
+}
+
 async function countByStatus({ db }, status, where) {
   const rows = await db
     .select({ status, memberCount: count() })
@@ -29,32 +44,40 @@ async function countByStatus({ db }, status, where) {
   return Object.fromEntries(ATTENDANCE_STATUSES.map(name => [name, countByName.get(name) ?? 0]));
 }
 
-/** Returns a function from a member's id to their sorted punches, shifts and leave on the date. */
-async function loadDayRecords(context, day, memberIds) {
+async function listDayPunches(context, day) {
   const { db } = context;
-  const filter = matchAny(punches.memberId, memberIds);
-  const [closedPunches, openPunches, dayShifts, leaveDates] = await Promise.all([
-    selectClosedPunches(context, day, { fields: getTableColumns(punches), filter }),
+  const openIds = db
+    .select({ id: punches.id })
+    .from(punches)
+    .where(buildOpenPunchFilter(context, day));
+  const closedIds = selectClosedPunches(context, day, 'id');
+  const rows = await db
+    .select()
+    .from(punches)
+    .where(sql`${punches.id} = any(array(${openIds} union all ${closedIds}))`)
+    .orderBy(punches.inAt);
+  return rows.map(punch => serializePunch(context, punch));
+}
+
+/** Returns a function from one of `day.memberIds` to their status, punches, shifts and leave. */
+async function loadDayRecords(context, day) {
+  const { db } = context;
+  const { date, memberIds } = day;
+  const rowLists = await Promise.all([
     db
-      .select()
-      .from(punches)
-      .where(and(buildOpenPunchFilter(context, day), filter)),
-    db
-      .select()
-      .from(shifts)
-      .where(and(buildBoardShiftFilter(context, day), matchAny(shifts.memberId, memberIds)))
-      .orderBy(shifts.start),
-    listLeaveDates(context, { memberIds, from: day.date, to: day.date }),
+      .select({ memberId: members.id, status: buildStatusExpression(context, day) })
+      .from(members)
+      .where(matchAny(members.id, memberIds)),
+    listDayPunches(context, day),
+    db.select().from(shifts).where(buildBoardShiftFilter(context, day)).orderBy(shifts.start),
+    listLeaveDates(context, { memberIds, from: date, to: date }),
   ]);
 
-  const punchById = new Map([...closedPunches, ...openPunches].map(punch => [punch.id, punch]));
-  const dayPunches = [...punchById.values()]
-    .sort((first, second) => first.inAt - second.inAt)
-    .map(punch => serializePunch(context, punch));
-  const [punchesByMember, shiftsByMember, leaveByMember] = [dayPunches, dayShifts, leaveDates].map(
-    rows => groupBy(rows, row => row.memberId),
+  const [statusesByMember, punchesByMember, shiftsByMember, leaveByMember] = rowLists.map(rows =>
+    groupBy(rows, row => row.memberId),
   );
   return memberId => ({
+    status: statusesByMember.get(memberId)[0].status,
     punches: punchesByMember.get(memberId) ?? [],
     shifts: shiftsByMember.get(memberId) ?? [],
     leave: leaveByMember.get(memberId) ?? [],
@@ -62,12 +85,12 @@ async function loadDayRecords(context, day, memberIds) {
 }
 
 function buildBoardItem(row, records, now) {
-  const arrivedAt = row.status === 'late' ? now : records.punches[0]?.inAt;
+  const arrivedAt = records.status === 'late' ? now : records.punches[0]?.inAt;
   return {
     ...row,
+    ...records,
     since: records.punches.find(punch => !punch.outAt)?.inAt ?? null,
     minutesLate: arrivedAt ? calculateMinutesLate(records.shifts, arrivedAt) : 0,
-    ...records,
   };
 }
 
@@ -75,20 +98,21 @@ function buildBoardItem(row, records, now) {
 export async function getAttendanceBoard(context, query) {
   const day = getBoardDay(context, query.date ?? getToday(context));
   const staffFilter = await buildStaffFilter(context, query, day.date);
-  const status = buildStatusExpression(context, day);
-  const sortKey = { fullName: members.fullName, memberId: members.id };
+  const groupIds = await findSmallGroupIds(context, staffFilter);
+  const groupFilter = groupIds ? matchAny(members.id, groupIds) : staffFilter;
+  const status = buildStatusExpression(context, { ...day, memberIds: groupIds });
 
   const [counts, { items, nextCursor }] = await Promise.all([
-    countByStatus(context, status, staffFilter),
-    selectPage(context.db.select({ ...sortKey, status }).from(members), {
-      where: and(staffFilter, query.status && eq(status, query.status)),
+    countByStatus(context, status, groupFilter),
+    selectPage(context.db.select(sortKey).from(members), {
+      where: and(groupFilter, query.status && eq(status, query.status)),
       sortKey,
       page: query,
     }),
   ]);
 
-  const memberIds = items.map(row => row.memberId);
-  const getRecords = await loadDayRecords(context, day, memberIds);
+  const pageIds = items.map(row => row.memberId);
+  const getRecords = await loadDayRecords(context, { ...day, memberIds: pageIds });
   return {
     date: day.date,
     counts,

@@ -2,8 +2,8 @@
 // loading it.
 import { LATE_THRESHOLD_MS } from '@hourwell/domain/attendance/lateness';
 import { DAY_MS, getInstantRange } from '@hourwell/domain/time';
-import { and, eq, exists, gt, gte, inArray, lt, lte, notExists, or, sql } from 'drizzle-orm';
-import { unionAll } from 'drizzle-orm/pg-core';
+import { and, eq, gt, gte, inArray, lt, lte, or, sql } from 'drizzle-orm';
+import { matchAny } from '../../db/filters.js';
 import { leaveDates, leaveRequests } from '../leaveRequests/tables.js';
 import { members } from '../members/tables.js';
 import { punches } from '../punches/tables.js';
@@ -11,7 +11,7 @@ import { shifts } from '../shifts/tables.js';
 
 const matchInterval = (column, start, end) => and(gte(column, start), lt(column, end));
 
-/** Returns the instants that the other functions here take as `day`. */
+/** Returns the `day` that the other functions take. Adding `memberIds` limits them to those members. */
 export function getBoardDay({ clock, org }, date) {
   const { start, end } = getInstantRange({ from: date, to: date }, org.timezone);
   return {
@@ -24,79 +24,92 @@ export function getBoardDay({ clock, org }, date) {
   };
 }
 
-function buildPublishedFilter({ org }, start, end) {
+function buildOwnerFilter({ org }, { memberIds }, table) {
+  return and(eq(table.orgId, org.id), memberIds && matchAny(table.memberId, memberIds));
+}
+
+function buildPublishedFilter(context, day, earliestStart) {
   return and(
-    eq(shifts.orgId, org.id),
+    buildOwnerFilter(context, day, shifts),
     eq(shifts.state, 'published'),
-    matchInterval(shifts.start, start, end),
+    matchInterval(shifts.start, earliestStart, day.end),
+    gt(shifts.end, day.start),
   );
 }
 
 /** Selects the shifts that start on the date and, for today, last night's until they end. */
-export function buildBoardShiftFilter(context, { start, end, previousStart, now }) {
+export function buildBoardShiftFilter(context, day) {
+  const { start, end, previousStart, now } = day;
   const isToday = start <= now && now < end;
   return and(
-    buildPublishedFilter(context, isToday ? previousStart : start, end),
+    buildPublishedFilter(context, day, isToday ? previousStart : start),
     or(gte(shifts.start, start), gt(shifts.end, now)),
   );
 }
 
 /** An open punch applies to every date from its start until today. */
-export function buildOpenPunchFilter({ org }, { start, end, now }) {
-  return start <= now
-    ? and(eq(punches.orgId, org.id), eq(punches.status, 'open'), lt(punches.inAt, end))
+export function buildOpenPunchFilter(context, day) {
+  return day.start <= day.now
+    ? and(
+        buildOwnerFilter(context, day, punches),
+        eq(punches.status, 'open'),
+        lt(punches.inAt, day.end),
+      )
     : sql`false`;
 }
 
-/**
- * Selects `fields` of the date's closed punches. A punch belongs to the date it starts, except in a
- * shift that it crosses midnight for, where it belongs to that shift's date.
- */
-export function selectClosedPunches(context, day, { fields, filter }) {
-  const { db, org } = context;
-  const { start, end, previousStart, nextEnd } = day;
-  const selectPunches = (...conditions) =>
-    db
-      .select(fields)
-      .from(punches)
-      .where(
-        and(
-          eq(punches.orgId, org.id),
-          inArray(punches.status, ['closed', 'corrected']),
-          filter,
-          ...conditions,
-        ),
-      );
-  const selectOverlappingShifts = (...conditions) =>
-    db
-      .select({ id: shifts.id })
-      .from(shifts)
-      .where(
-        and(
-          eq(shifts.memberId, punches.memberId),
-          lt(shifts.start, punches.outAt),
-          gt(shifts.end, punches.inAt),
-          ...conditions,
-        ),
-      );
-  const isBoardShift = buildBoardShiftFilter(context, day);
-  const isPreviousShift = buildPublishedFilter(context, previousStart, start);
+/** Selects each member's span of shifts on the board, and the end of their shift from last night. */
+function selectShiftSpans(context, day) {
+  const isBoardShift = buildBoardShiftFilter(context, { ...day, memberIds: undefined });
+  const isFromLastNight = lt(shifts.start, day.start);
 
-  return unionAll(
-    selectPunches(
-      matchInterval(punches.inAt, start, end),
-      notExists(selectOverlappingShifts(isPreviousShift, gt(shifts.end, start))),
-    ),
-    selectPunches(
-      matchInterval(punches.inAt, previousStart, nextEnd),
-      exists(selectOverlappingShifts(isBoardShift)),
-    ),
+  return context.db
+    .select({
+      memberId: shifts.memberId,
+      firstStart: sql`min(${shifts.start}) filter (where ${isBoardShift})`.as('first_start'),
+      lastEnd: sql`max(${shifts.end}) filter (where ${isBoardShift})`.as('last_end'),
+      nightEnd: sql`max(${shifts.end}) filter (where ${isFromLastNight})`.as('night_end'),
+    })
+    .from(shifts)
+    .where(buildPublishedFilter(context, day, day.previousStart))
+    .groupBy(shifts.memberId);
+}
+
+/**
+ * Selects the field `fieldName` of the date's closed punches: those that overlap its shifts, and
+ * those that start on it after last night's shift.
+ */
+export function selectClosedPunches(context, day, fieldName) {
+  const { db } = context;
+  const spans = selectShiftSpans(context, day).as('spans');
+  const nearby = db
+    .select()
+    .from(punches)
+    .where(
+      and(
+        buildOwnerFilter(context, day, punches),
+        inArray(punches.status, ['closed', 'corrected']),
+        matchInterval(punches.inAt, day.previousStart, day.nextEnd),
+      ),
+    )
+    .as('nearby');
+  const isOnDate = or(
+    and(gt(nearby.outAt, spans.firstStart), lt(nearby.inAt, spans.lastEnd)),
+    matchInterval(nearby.inAt, sql`coalesce(${spans.nightEnd}, ${day.start})`, day.end),
   );
+
+  // With outdated statistics, PostgreSQL runs a left join as a nested loop that takes minutes. It
+  // never does that for a full join, and `coalesce` keeps it from reducing this one to a left join.
+  return db
+    .select({ [fieldName]: nearby[fieldName] })
+    .from(nearby)
+    .fullJoin(spans, eq(spans.memberId, nearby.memberId))
+    .where(sql`coalesce(${isOnDate}, false)`);
 }
 
 /** Returns a member's status on the date: the first that applies. */
 export function buildStatusExpression(context, day) {
-  const { db, org } = context;
+  const { db } = context;
   // PostgreSQL runs an uncorrelated subquery once and hashes it, where `exists` runs for each member.
   const matchMember = subquery => sql`${members.id} in (${subquery})`;
   const hasShift = condition =>
@@ -107,11 +120,13 @@ export function buildStatusExpression(context, day) {
         .where(and(buildBoardShiftFilter(context, day), condition)),
     );
 
-  const fields = { memberId: punches.memberId };
   const hasOpenPunch = matchMember(
-    db.select(fields).from(punches).where(buildOpenPunchFilter(context, day)),
+    db
+      .select({ memberId: punches.memberId })
+      .from(punches)
+      .where(buildOpenPunchFilter(context, day)),
   );
-  const hasClosedPunch = matchMember(selectClosedPunches(context, day, { fields }));
+  const hasClosedPunch = matchMember(selectClosedPunches(context, day, 'memberId'));
   const hasLeave = matchMember(
     db
       .select({ memberId: leaveDates.memberId })
@@ -119,7 +134,7 @@ export function buildStatusExpression(context, day) {
       .innerJoin(leaveRequests, eq(leaveRequests.id, leaveDates.leaveRequestId))
       .where(
         and(
-          eq(leaveDates.orgId, org.id),
+          buildOwnerFilter(context, day, leaveDates),
           eq(leaveDates.date, day.date),
           eq(leaveRequests.state, 'approved'),
         ),
