@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 const recordSchema = z.object({ id: z.string() });
 const punchSchema = recordSchema.extend({ memberId: z.string(), inAt: z.string() });
+const pageSchema = z.object({ items: z.array(z.unknown()) });
 
 const errorBodySchema = z.object({
   error: z.object({ code: z.string(), message: z.string(), details: z.object({}) }),
@@ -12,6 +13,8 @@ const errorBodySchema = z.object({
 const BODY_SCHEMA_BY_ROUTE = {
   'get /me': z.object({ member: recordSchema, org: recordSchema }),
   'get /punch-state': z.object({ openPunch: punchSchema.nullable() }),
+  'get /shifts': pageSchema,
+  'get /leave-requests': pageSchema,
   'post /punches': punchSchema,
 };
 

@@ -15,16 +15,13 @@ const LOOKAHEAD_DAYS = 7;
 
 async function fetchSchedule({ adapters, api, session }) {
   const today = getDateInZone(adapters.clock.now(), 'UTC');
-  const params = {
-    memberId: session.store.getState().memberId,
-    from: addDaysToDate(today, -LOOKBEHIND_DAYS),
-    to: addDaysToDate(today, LOOKAHEAD_DAYS),
-    limit: MAX_PAGE_SIZE,
-  };
+  const from = addDaysToDate(today, -LOOKBEHIND_DAYS);
+  const to = addDaysToDate(today, LOOKAHEAD_DAYS);
+  const params = { memberId: session.store.getState().memberId, limit: MAX_PAGE_SIZE };
 
   const [shiftPage, leavePage] = await Promise.all([
-    api.get('/shifts', params),
-    api.get('/leave-requests', { ...params, state: 'approved' }),
+    api.get('/shifts', { ...params, from, to }),
+    api.get('/leave-requests', { ...params, view: 'upcoming' }),
   ]);
   return { shifts: shiftPage.items, leaveRequests: leavePage.items };
 }

@@ -1,5 +1,6 @@
 import { Panel } from '../../../components/Panel';
 import { TimeZoneNote } from '../../../components/TimeZoneNote';
+import { ForgottenPunchCallout } from '../corrections/ForgottenPunchCallout';
 import { WeekProgress } from '../timesheet/WeekProgress';
 import { NotificationsBanner } from './NotificationsBanner';
 import { PunchButton } from './PunchButton';
@@ -13,6 +14,7 @@ export function PunchPanel() {
 
   return (
     <>
+      <ForgottenPunchCallout />
       <Panel isPadded>
         <PunchStatus />
         <PunchButton />

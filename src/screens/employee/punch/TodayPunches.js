@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { EmptyView } from '../../../components/EmptyView';
 import { ListSection } from '../../../components/ListSection';
@@ -11,7 +10,6 @@ import { useQueuedTaps } from '../../../stores/punchQueue';
 
 export function TodayPunches() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { member, today } = useViewer();
   const punchesQuery = usePunches({ memberId: member.id, from: today, to: today });
   const { pendingTaps } = useQueuedTaps();
@@ -24,10 +22,7 @@ export function TodayPunches() {
   return (
     <>
       <StaleDataCallout query={punchesQuery} />
-      <ListSection
-        title={t('common.today')}
-        action={{ label: t('common.thisWeek'), onPress: () => navigation.navigate('Timesheet') }}
-      >
+      <ListSection title={t('common.today')}>
         {punches ? null : <QueryPlaceholder query={punchesQuery} />}
         {punches?.map(punch => (
           <PunchListItem key={punch.id} punch={punch} />
