@@ -39,6 +39,12 @@ export function buildMemberRow(context, input) {
   };
 }
 
+export function createEmailTakenError(email) {
+  return new ConflictError('email_taken', `A member with email "${email}" already exists.`, {
+    field: 'email',
+  });
+}
+
 async function insertMember(context, input) {
   const [row] = await context.db
     .insert(members)
@@ -46,9 +52,7 @@ async function insertMember(context, input) {
     .onConflictDoNothing()
     .returning({ id: members.id });
   if (!row) {
-    throw new ConflictError('email_taken', `A member with email "${input.email}" already exists.`, {
-      field: 'email',
-    });
+    throw createEmailTakenError(input.email);
   }
   return getMember(context, row.id);
 }
