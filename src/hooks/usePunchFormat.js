@@ -3,17 +3,21 @@ import { roundDecimal } from '@hourwell/domain/decimal';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from './useFormat';
 
+const preventWrap = text => text.replace(/ /g, '\u00a0');
+
 export function usePunchFormat() {
   const { t } = useTranslation();
-  const { formatDateTime, formatInstantDate, formatTime } = useFormat();
+  const { formatDateTime, formatInstantDate, formatTime, formatTimeRange } = useFormat();
 
   /** The end names its date only when that differs from the date of the start. */
-  function formatTimes({ inAt, outAt }, formatStart) {
+  function formatPunchTimes({ inAt, outAt }) {
+    const start = formatTime(inAt);
     if (!outAt) {
-      return t('corrections.openTimes', { start: formatStart(inAt) });
+      return preventWrap(t('corrections.openTimes', { start }));
     }
-    const isSameDate = formatInstantDate(inAt) === formatInstantDate(outAt);
-    return `${formatStart(inAt)} – ${isSameDate ? formatTime(outAt) : formatDateTime(outAt)}`;
+    return formatInstantDate(inAt) === formatInstantDate(outAt)
+      ? preventWrap(formatTimeRange(inAt, outAt))
+      : `${preventWrap(start)} – ${preventWrap(formatDateTime(outAt))}`;
   }
 
   /** Appends the signed total of `hoursEffect`, unless it is zero. */
@@ -27,8 +31,8 @@ export function usePunchFormat() {
   }
 
   return {
-    formatPunchTimes: times => formatTimes(times, formatTime),
-    formatDatedPunchTimes: times => formatTimes(times, formatDateTime),
+    formatPunchTimes,
+    formatDatedPunchTimes: times => `${formatInstantDate(times.inAt)}, ${formatPunchTimes(times)}`,
     formatFlags: flags => flags.map(flag => t(`corrections.flags.${flag}`)).join(' · '),
     appendHoursEffect,
   };

@@ -23,6 +23,11 @@ async function buildDeviceTimeFields(context, punch) {
   return { ...times, status: times.outAt ? 'corrected' : 'open' };
 }
 
+/** An open punch that is not yet over 16 h can still be flagged for its length later. */
+function buildServerTimeFields({ clock }, punch) {
+  return { isLengthReviewed: getPunchFlags(punch, clock.now()).includes('long_session') };
+}
+
 function assertReviewable({ clock }, punch, isBulk) {
   if (getPunchFlags(punch, clock.now()).length === 0) {
     throw new ConflictError('already_reviewed', `Punch ${punch.id} has no unreviewed flag.`);
@@ -43,7 +48,7 @@ export function reviewPunch(context, punchId, { resolution, comment, isBulk = fa
     const resolutionFields =
       resolution === 'use_device_time'
         ? await buildDeviceTimeFields(txContext, punch)
-        : { isLengthReviewed: true };
+        : buildServerTimeFields(txContext, punch);
     const fields = { ...resolutionFields, inFlag: null, outFlag: null };
     const revision = { action: resolution, reason: comment };
     const reviewedPunch = await saveRevision(txContext, punch, fields, revision);

@@ -1,3 +1,4 @@
+import { getWorkStart } from '@hourwell/domain/punches/forgottenPunch';
 import { runTransaction } from '../../db/transaction.js';
 import { ConflictError } from '../../errors.js';
 import { publishMemberChange } from '../../realtime/events.js';
@@ -11,8 +12,7 @@ import { loadRequests } from '../requests/lookup.js';
 /** Approval replaces both times, so the correction repeats a start that still awaits a decision. */
 async function getRequestedInAt(context, punch) {
   const pendingRequests = await loadRequests(context, buildPunchRequestFilter(punch));
-  const inAt = punch.inFlag === 'late_sync' ? punch.deviceInAt : punch.inAt;
-  return new Date(pendingRequests.at(-1)?.payload.inAt ?? inAt);
+  return new Date(pendingRequests.at(-1)?.payload.inAt ?? getWorkStart(punch));
 }
 
 /** Closes the caller's punch at server time, and returns the correction that asks for `outAt`. */

@@ -1,5 +1,6 @@
+import { appendComment } from '../notifications/commentText.js';
 import { notifyMembers } from '../notifications/delivery.js';
-import { appendComment, describeInstant, describePunchTimes } from '../punches/descriptions.js';
+import { describeInstant, describePunchTimes } from '../punches/descriptions.js';
 
 const WORDING_BY_ACTION = {
   use_device_time: { title: 'Punch accepted', phrase: 'accepted the times from your device' },

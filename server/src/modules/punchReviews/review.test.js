@@ -198,6 +198,16 @@ describe('long sessions', () => {
     assert.deepEqual(flags, ['long_session']);
   });
 
+  it('flags an open punch whose clock skew was reviewed earlier', async () => {
+    const { employee, manager } = await createCompany(server);
+    const punch = await getBody(sendTap(employee, 'in', { deviceTime: '2026-06-01T08:00:00Z' }));
+    await getBody(reviewPunch(manager, punch, 'keep_server_time'));
+
+    server.clock.set('2026-06-02T02:00:00Z');
+
+    assert.deepEqual((await getPunch(manager, punch)).flags, ['long_session']);
+  });
+
   it('notifies the manager and the member once', async () => {
     const { employee, manager } = await createCompany(server);
     await sendTap(employee, 'in');

@@ -10,7 +10,3 @@ export function describePunchTimes(context, { inAt, outAt }) {
   const start = describeInstant(context, inAt);
   return outAt ? `${start} – ${formatTime(outAt, context.org.timezone)}` : start;
 }
-
-export function appendComment(text, comment) {
-  return comment ? `${text} “${comment}”` : text;
-}

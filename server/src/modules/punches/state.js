@@ -1,4 +1,4 @@
-import { getProposedTimes } from '@hourwell/domain/punches/flags';
+import { getWorkStart } from '@hourwell/domain/punches/forgottenPunch';
 import { addDaysToDate, getDateInZone } from '@hourwell/domain/time';
 import { listPublishedShifts } from '../shifts/lookup.js';
 import { findOpenPunch, serializePunch } from './lookup.js';
@@ -10,7 +10,7 @@ export async function getPunchState(context) {
     return { openPunch: null };
   }
 
-  const date = getDateInZone(getProposedTimes(punch).inAt, context.org.timezone);
+  const date = getDateInZone(getWorkStart(punch), context.org.timezone);
   const shifts = await listPublishedShifts(context, {
     memberIds: [punch.memberId],
     from: addDaysToDate(date, -1),

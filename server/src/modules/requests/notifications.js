@@ -1,6 +1,6 @@
 import { listApprovers } from '../members/approvers.js';
+import { appendComment } from '../notifications/commentText.js';
 import { notifyMembers } from '../notifications/delivery.js';
-import { appendComment } from '../punches/descriptions.js';
 import { handlerByKind } from './kinds/index.js';
 
 export async function notifyApprovers(context, request, member) {

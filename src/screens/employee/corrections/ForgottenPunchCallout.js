@@ -1,5 +1,8 @@
-import { getProposedTimes } from '@hourwell/domain/punches/flags';
-import { findOpenPunchShift, isPunchOutOverdue } from '@hourwell/domain/punches/forgottenPunch';
+import {
+  findOpenPunchShift,
+  getWorkStart,
+  isPunchOutOverdue,
+} from '@hourwell/domain/punches/forgottenPunch';
 import { MINUTE_MS } from '@hourwell/domain/time';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -38,7 +41,7 @@ function OverduePunchCallout({ punch, shift, now }) {
         icon="clock"
         title={t('corrections.forgotten.title')}
         text={t('corrections.forgotten.text', {
-          time: formatDateTime(getProposedTimes(punch).inAt),
+          time: formatDateTime(getWorkStart(punch)),
         })}
         action={{ label: t('corrections.forgotten.action'), onPress: () => setIsSheetOpen(true) }}
       />

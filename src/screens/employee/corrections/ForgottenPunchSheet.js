@@ -1,5 +1,5 @@
 import { getPunchHours } from '@hourwell/domain/punches/corrections';
-import { getProposedTimes } from '@hourwell/domain/punches/flags';
+import { getWorkStart } from '@hourwell/domain/punches/forgottenPunch';
 import { forgottenPunchOutSchema } from '@hourwell/domain/punches/schemas';
 import { getInitialEntry, getOutInstant } from '@hourwell/domain/punches/timeEntry';
 import { useTranslation } from 'react-i18next';
@@ -17,7 +17,7 @@ export function ForgottenPunchSheet({ punch, shift, now, onClose }) {
   const { t } = useTranslation();
   const { timezone } = useViewer().org;
   const { formatDateTime, formatInstantDate } = useFormat();
-  const { inAt } = getProposedTimes(punch);
+  const inAt = getWorkStart(punch);
   const form = useApiForm({
     schema: forgottenPunchOutSchema,
     defaultValues: {

@@ -1,4 +1,5 @@
 import { findTimesViolation, getPunchHours } from '@hourwell/domain/punches/corrections';
+import { isPunchOutOverdue } from '@hourwell/domain/punches/forgottenPunch';
 import { getEnteredTimes, getInitialEntry } from '@hourwell/domain/punches/timeEntry';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
@@ -39,7 +40,7 @@ export function PunchCorrectionForm({ memberId, fullName, punch, defaultTimes, c
     conflictIds,
     defaultValues: {
       ...getInitialEntry(initialTimes, clock.now(), org.timezone),
-      isOpen: canStayOpen && (!isReviewer || Boolean(conflictIds)),
+      isOpen: canStayOpen && !isPunchOutOverdue(punch, null, clock.now()),
     },
     buildChange(values) {
       const { inAt, outAt } = getTimes(values);

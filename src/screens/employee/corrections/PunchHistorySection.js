@@ -4,30 +4,37 @@ import { useFormat } from '../../../hooks/useFormat';
 import { usePunchFormat } from '../../../hooks/usePunchFormat';
 import { HistoryItem } from './HistoryItem';
 
-export function PunchHistorySection({ punch: { history, deviceInAt, deviceOutAt } }) {
+function OriginalItem({ punch: { history, deviceInAt, deviceOutAt } }) {
+  const { t } = useTranslation();
+  const { formatDatedPunchTimes } = usePunchFormat();
+  const [{ previousInAt: inAt, previousOutAt: outAt }] = history;
+  const recordedText = formatDatedPunchTimes({ inAt, outAt });
+  const deviceText = formatDatedPunchTimes({
+    inAt: deviceInAt ?? inAt,
+    outAt: deviceOutAt ?? outAt,
+  });
+
+  return (
+    <HistoryItem
+      title={t('corrections.original')}
+      description={recordedText}
+      caption={deviceText !== recordedText && t('corrections.deviceTimes', { times: deviceText })}
+    />
+  );
+}
+
+export function PunchHistorySection({ punch }) {
   const { t } = useTranslation();
   const { formatDateTime } = useFormat();
   const { formatDatedPunchTimes } = usePunchFormat();
 
-  if (history.length === 0) {
+  if (punch.history.length === 0) {
     return null;
   }
-
-  const [{ previousInAt, previousOutAt }] = history;
-  const deviceTimes = deviceInAt && deviceOutAt && { inAt: deviceInAt, outAt: deviceOutAt };
   return (
     <ListSection title={t('corrections.history')}>
-      {previousInAt ? (
-        <HistoryItem
-          title={t('corrections.original')}
-          description={formatDatedPunchTimes({ inAt: previousInAt, outAt: previousOutAt })}
-          caption={
-            deviceTimes &&
-            t('corrections.deviceTimes', { times: formatDatedPunchTimes(deviceTimes) })
-          }
-        />
-      ) : null}
-      {history.map(revision => (
+      {punch.source === 'app' ? <OriginalItem punch={punch} /> : null}
+      {punch.history.map(revision => (
         <HistoryItem
           key={revision.id}
           title={t(`corrections.revisions.${revision.action}`)}

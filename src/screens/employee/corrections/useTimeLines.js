@@ -23,7 +23,7 @@ export function useTimeLines() {
   function listCorrectionLines({ payload, punch, snapshot }) {
     const recordedTimes = punch ?? snapshot;
     return [
-      ...createLines('corrections.recorded', recordedTimes),
+      ...createLines(punch ? 'corrections.recorded' : 'corrections.original', recordedTimes),
       ...createLines(
         'requests.requested',
         !payload.isVoid && getChangedTimes(payload, recordedTimes),

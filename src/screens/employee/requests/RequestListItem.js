@@ -13,7 +13,11 @@ export function RequestListItem({ request, isForApprover, onPress }) {
   const title = t(getTitleKey(request));
 
   return (
-    <ListItem title={isForApprover ? request.fullName : title} onPress={onPress}>
+    <ListItem
+      title={isForApprover ? request.fullName : title}
+      hasChevron={!isForApprover}
+      onPress={onPress}
+    >
       {isForApprover ? (
         <StatusLabel tone="info" label={appendHoursEffect(title, request.hoursEffect)} />
       ) : (

@@ -1,3 +1,4 @@
+import { addDaysToDate } from '@hourwell/domain/time';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../../components/ActionButton';
@@ -54,6 +55,7 @@ export function RequestsScreen({ navigation, route }) {
 function RequestList({ memberId, header }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const yesterday = addDaysToDate(useViewer().today, -1);
 
   return (
     <QueryList
@@ -78,7 +80,7 @@ function RequestList({ memberId, header }) {
         <ActionButton
           icon="plus"
           label={t('requests.addMissingPunch')}
-          onPress={() => navigation.navigate('PunchCorrection')}
+          onPress={() => navigation.navigate('PunchCorrection', { date: yesterday })}
         />
       }
     />

@@ -24,7 +24,7 @@ export function ReviewListItem({ item, onPress }) {
         }
       : { tone: 'warning', label: formatFlags(item.flags), lines: listPunchLines(item) };
   return (
-    <ListItem title={item.fullName} onPress={onPress}>
+    <ListItem title={item.fullName} hasChevron={false} onPress={onPress}>
       <StatusLabel tone={tone} label={appendHoursEffect(label, item.hoursEffect)} />
       <DetailLines lines={lines} />
     </ListItem>
