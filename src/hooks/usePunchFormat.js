@@ -3,7 +3,8 @@ import { roundDecimal } from '@hourwell/domain/decimal';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from './useFormat';
 
-const preventWrap = text => text.replace(/ /g, '\u00a0');
+/** Leaves the space after a dash as the only point at which a line can break. */
+const preventWrap = text => text.replace(/([^–]) /g, '$1\u00a0');
 
 export function usePunchFormat() {
   const { t } = useTranslation();
