@@ -25,8 +25,7 @@ export async function previewLeaveRequest(context, input) {
   const { fields, balance, chargedDates, calendar, isRecorded } = draft;
 
   return {
-    days: fields.days,
-    halfDayPart: fields.halfDayPart,
+    ...fields,
     dates: explainDates(fields, chargedDates, calendar.holidays),
     balance: balance && {
       beforeDays: balance.availableDays,

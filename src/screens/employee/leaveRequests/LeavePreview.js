@@ -1,4 +1,5 @@
 import { formatDays } from '@hourwell/domain/format';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/AppText';
 import { ListItem } from '../../../components/ListItem';
@@ -9,7 +10,8 @@ import { TeamAbsencesSection } from './TeamAbsencesSection';
 
 export function LeavePreview({ preview }) {
   const { t } = useTranslation();
-  const { balance, isRecorded, approvers, absences, hasMoreAbsences } = preview;
+  const navigation = useNavigation();
+  const { memberId, leaveTypeId, balance, isRecorded, approvers } = preview;
 
   return (
     <>
@@ -18,6 +20,7 @@ export function LeavePreview({ preview }) {
         {balance ? (
           <ListItem
             title={t('leaveRequests.balanceAfter')}
+            onPress={() => navigation.push('Statement', { memberId, leaveTypeId })}
             right={
               <AppText tone={balance.afterDays < 0 ? 'danger' : 'neutral'}>
                 {formatDays(balance.afterDays)}
@@ -29,7 +32,7 @@ export function LeavePreview({ preview }) {
           <ApproversItem title={t('leaveRequests.goesTo')} approvers={approvers} />
         )}
       </ListSection>
-      <TeamAbsencesSection absences={absences} hasMoreAbsences={hasMoreAbsences} />
+      <TeamAbsencesSection absences={preview.absences} hasMoreAbsences={preview.hasMoreAbsences} />
     </>
   );
 }
