@@ -7,6 +7,7 @@ CREATE TYPE "public"."member_status" AS ENUM('invited', 'active', 'inactive');--
 CREATE TYPE "public"."pay_type" AS ENUM('hourly', 'salaried');--> statement-breakpoint
 CREATE TYPE "public"."message_audience" AS ENUM('direct', 'team', 'all');--> statement-breakpoint
 CREATE TYPE "public"."notification_category" AS ENUM('punches', 'leave', 'schedule', 'pay', 'reports', 'messages');--> statement-breakpoint
+CREATE TYPE "public"."pay_period_state" AS ENUM('draft', 'finalized');--> statement-breakpoint
 CREATE TYPE "public"."conflict_state" AS ENUM('pending', 'resolved', 'dismissed');--> statement-breakpoint
 CREATE TYPE "public"."punch_source" AS ENUM('app', 'correction');--> statement-breakpoint
 CREATE TYPE "public"."punch_status" AS ENUM('open', 'closed', 'corrected', 'voided');--> statement-breakpoint
@@ -43,6 +44,18 @@ CREATE TABLE "device_tokens" (
 	"member_id" uuid NOT NULL,
 	"session_id" uuid NOT NULL,
 	"platform" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "documents" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"org_id" uuid NOT NULL,
+	"member_id" uuid NOT NULL,
+	"uploader_id" uuid NOT NULL,
+	"file_name" text NOT NULL,
+	"mime_type" text NOT NULL,
+	"size_bytes" integer NOT NULL,
+	"content" "bytea" NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "holidays" (
@@ -103,7 +116,7 @@ CREATE TABLE "ledger_entries" (
 	"accrued_days" numeric(14, 6) DEFAULT 0 NOT NULL,
 	"used_days" numeric(14, 6) DEFAULT 0 NOT NULL,
 	"pending_days" numeric(14, 6) DEFAULT 0 NOT NULL,
-	"days" numeric(14, 6) GENERATED ALWAYS AS (accrued_days - used_days - pending_days) STORED NOT NULL,
+	"days" double precision GENERATED ALWAYS AS (accrued_days - used_days - pending_days) STORED NOT NULL,
 	"withheld_days" numeric(14, 6) DEFAULT 0 NOT NULL,
 	"accrual_limit_days" numeric(14, 6),
 	"opening_days" numeric(14, 6),
@@ -189,6 +202,15 @@ CREATE TABLE "members" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "progress_notes" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"org_id" uuid NOT NULL,
+	"member_id" uuid NOT NULL,
+	"author_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"text" text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "teams" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"org_id" uuid NOT NULL,
@@ -268,6 +290,31 @@ CREATE TABLE "orgs" (
 	"tax_rate_pct" numeric(7, 4),
 	"disability_rate_pct" numeric(7, 4),
 	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "pay_periods" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"org_id" uuid NOT NULL,
+	"start" date NOT NULL,
+	"end" date NOT NULL,
+	"periods_per_year" numeric(13, 10) NOT NULL,
+	"state" "pay_period_state" DEFAULT 'draft' NOT NULL,
+	"finalizer_id" uuid,
+	"finalized_at" timestamp (3) with time zone,
+	CONSTRAINT "pay_periods_order_check" CHECK ("end" >= "start")
+);
+--> statement-breakpoint
+CREATE TABLE "payslips" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"org_id" uuid NOT NULL,
+	"period_id" uuid NOT NULL,
+	"member_id" uuid NOT NULL,
+	"bonus" numeric(15, 2) DEFAULT 0 NOT NULL,
+	"bonus_direct_deposit" boolean DEFAULT false NOT NULL,
+	"gross_adjustment" numeric(15, 2) DEFAULT 0 NOT NULL,
+	"adjustment_reason" text DEFAULT '' NOT NULL,
+	"statement" jsonb,
+	"reconciled_time" jsonb
 );
 --> statement-breakpoint
 CREATE TABLE "punch_revisions" (
@@ -362,6 +409,9 @@ ALTER TABLE "sessions" ADD CONSTRAINT "sessions_member_id_members_id_fk" FOREIGN
 ALTER TABLE "device_tokens" ADD CONSTRAINT "device_tokens_org_id_orgs_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."orgs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "device_tokens" ADD CONSTRAINT "device_tokens_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "device_tokens" ADD CONSTRAINT "device_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "documents" ADD CONSTRAINT "documents_org_id_orgs_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."orgs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "documents" ADD CONSTRAINT "documents_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "documents" ADD CONSTRAINT "documents_uploader_id_members_id_fk" FOREIGN KEY ("uploader_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "holidays" ADD CONSTRAINT "holidays_org_id_orgs_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."orgs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "booked_dates" ADD CONSTRAINT "booked_dates_org_id_orgs_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."orgs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "booked_dates" ADD CONSTRAINT "booked_dates_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -394,6 +444,9 @@ ALTER TABLE "members" ADD CONSTRAINT "members_org_id_orgs_id_fk" FOREIGN KEY ("o
 ALTER TABLE "members" ADD CONSTRAINT "members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_manager_id_members_id_fk" FOREIGN KEY ("manager_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "progress_notes" ADD CONSTRAINT "progress_notes_org_id_orgs_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."orgs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "progress_notes" ADD CONSTRAINT "progress_notes_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "progress_notes" ADD CONSTRAINT "progress_notes_author_id_members_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "teams" ADD CONSTRAINT "teams_org_id_orgs_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."orgs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "teams" ADD CONSTRAINT "teams_manager_id_members_id_fk" FOREIGN KEY ("manager_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_org_id_orgs_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."orgs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -408,6 +461,11 @@ ALTER TABLE "notification_preferences" ADD CONSTRAINT "notification_preferences_
 ALTER TABLE "notification_preferences" ADD CONSTRAINT "notification_preferences_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_org_id_orgs_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."orgs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pay_periods" ADD CONSTRAINT "pay_periods_org_id_orgs_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."orgs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pay_periods" ADD CONSTRAINT "pay_periods_finalizer_id_members_id_fk" FOREIGN KEY ("finalizer_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payslips" ADD CONSTRAINT "payslips_org_id_orgs_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."orgs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payslips" ADD CONSTRAINT "payslips_period_id_pay_periods_id_fk" FOREIGN KEY ("period_id") REFERENCES "public"."pay_periods"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payslips" ADD CONSTRAINT "payslips_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "punch_revisions" ADD CONSTRAINT "punch_revisions_org_id_orgs_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."orgs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "punch_revisions" ADD CONSTRAINT "punch_revisions_punch_id_punches_id_fk" FOREIGN KEY ("punch_id") REFERENCES "public"."punches"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "punch_revisions" ADD CONSTRAINT "punch_revisions_request_id_requests_id_fk" FOREIGN KEY ("request_id") REFERENCES "public"."requests"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -426,6 +484,7 @@ ALTER TABLE "shifts" ADD CONSTRAINT "shifts_member_id_members_id_fk" FOREIGN KEY
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_member_id_index" ON "sessions" USING btree ("member_id");--> statement-breakpoint
 CREATE INDEX "device_tokens_session_id_index" ON "device_tokens" USING btree ("session_id");--> statement-breakpoint
+CREATE INDEX "documents_member_id_created_at_id_index" ON "documents" USING btree ("member_id","created_at","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "holidays_org_id_date_index" ON "holidays" USING btree ("org_id","date");--> statement-breakpoint
 CREATE INDEX "booked_dates_member_id_date_index" ON "booked_dates" USING btree ("member_id","date");--> statement-breakpoint
 CREATE UNIQUE INDEX "leave_types_name_index" ON "leave_types" USING btree ("org_id",lower(name));--> statement-breakpoint
@@ -443,6 +502,8 @@ CREATE INDEX "members_org_id_full_name_id_index" ON "members" USING btree ("org_
 CREATE INDEX "members_org_id_role_index" ON "members" USING btree ("org_id","role");--> statement-breakpoint
 CREATE INDEX "members_manager_id_index" ON "members" USING btree ("manager_id");--> statement-breakpoint
 CREATE INDEX "members_team_id_index" ON "members" USING btree ("team_id");--> statement-breakpoint
+CREATE INDEX "progress_notes_member_id_index" ON "progress_notes" USING btree ("member_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "teams_org_id_name_unique" ON "teams" USING btree ("org_id",lower("name"));--> statement-breakpoint
 CREATE INDEX "teams_org_id_name_index" ON "teams" USING btree ("org_id","name");--> statement-breakpoint
 CREATE INDEX "teams_manager_id_index" ON "teams" USING btree ("manager_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "messages_thread_id_sequence_number_index" ON "messages" USING btree ("thread_id","sequence_number");--> statement-breakpoint
@@ -452,6 +513,9 @@ CREATE INDEX "threads_author_id_index" ON "threads" USING btree ("author_id");--
 CREATE INDEX "threads_target_id_index" ON "threads" USING btree ("target_id");--> statement-breakpoint
 CREATE INDEX "notifications_member_id_created_at_id_index" ON "notifications" USING btree ("member_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "notifications_unread_index" ON "notifications" USING btree ("member_id") WHERE "notifications"."read_at" is null;--> statement-breakpoint
+CREATE INDEX "pay_periods_org_id_start_index" ON "pay_periods" USING btree ("org_id","start");--> statement-breakpoint
+CREATE UNIQUE INDEX "payslips_period_id_member_id_index" ON "payslips" USING btree ("period_id","member_id");--> statement-breakpoint
+CREATE INDEX "payslips_member_id_index" ON "payslips" USING btree ("member_id");--> statement-breakpoint
 CREATE INDEX "punch_revisions_punch_id_index" ON "punch_revisions" USING btree ("punch_id");--> statement-breakpoint
 CREATE INDEX "punch_revisions_org_id_created_at_index" ON "punch_revisions" USING btree ("org_id","created_at");--> statement-breakpoint
 CREATE INDEX "punches_member_id_in_at_index" ON "punches" USING btree ("member_id","in_at");--> statement-breakpoint

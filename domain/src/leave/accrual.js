@@ -13,7 +13,8 @@ export function getMonth(date) {
 }
 
 export function getNextMonth(month) {
-  const [year, monthNumber] = month.split('-').map(Number);
+  const year = Number(month.slice(0, 4));
+  const monthNumber = Number(month.slice(5));
   return monthNumber === 12
     ? `${year + 1}-01`
     : `${year}-${String(monthNumber + 1).padStart(2, '0')}`;

@@ -55,7 +55,7 @@ async function getBookedDatesByKey(context, accountRows) {
   return groupBy(rows, getAccountKey);
 }
 
-/** Completes rows of `selectAccountRows` with their totals and booked dates. */
+/** Completes rows of `selectAccountRows` in place with their totals and booked dates. */
 export async function loadAccounts(context, accountRows) {
   if (accountRows.length === 0) {
     return [];
@@ -63,7 +63,6 @@ export async function loadAccounts(context, accountRows) {
 
   const totals = await listLedgerTotals(context, accountRows);
   const bookedDatesByKey = await getBookedDatesByKey(context, accountRows);
-  // Spreading rows of this width takes most of the time that a page of balances needs.
   return accountRows.map((row, index) =>
     Object.assign(row, totals[index], {
       bookedDates: bookedDatesByKey.get(getAccountKey(row)) ?? [],

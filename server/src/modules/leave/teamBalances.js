@@ -11,6 +11,9 @@ import { settleMatchingAccounts } from './settlement.js';
 import { bookedDates, leaveTypes, ledgerEntries } from './tables.js';
 import { getLeaveType } from './types.js';
 
+const NAME_KEY = { fullName: members.fullName, memberId: members.id };
+const MEMBER_FIELDS = { ...NAME_KEY, jobTitle: members.jobTitle };
+
 // Correlates a subquery with the row of `selectAccountRows` that it is part of.
 const OUTER_ACCOUNT = { memberId: members.id, leaveTypeId: leaveTypes.id };
 
@@ -29,15 +32,24 @@ function buildAtCapFilter(context) {
   return sql`${accrualDaysPerMonth} > 0 and round(${capDays} - ${unusedDays} - ${laterDays}, 2) <= 0`;
 }
 
-function buildSortKey(context, sort, { requiresBalance }) {
-  const nameKey = { fullName: members.fullName, memberId: members.id };
-  if (sort === 'name') {
-    return nameKey;
-  }
+function selectPageByName(context, { where, page }) {
+  return selectPage(selectAccountRows(context, MEMBER_FIELDS), { where, sortKey: NAME_KEY, page });
+}
+
+/** Sorts by the available days, or by the used days for a type that needs no balance. */
+function selectPageByDays(context, { where, page }, { requiresBalance }) {
   const column = requiresBalance ? ledgerEntries.days : ledgerEntries.usedDays;
-  const days = buildAccountSum(context, ledgerEntries, column);
+  const totals = context.db
+    .select({ days: sql`round(coalesce(sum(${column}), 0)::numeric, 6)`.as('total_days') })
+    .from(ledgerEntries)
+    .where(matchAccount(context, ledgerEntries, OUTER_ACCOUNT))
+    .as('totals');
   // Negating the days, instead of reversing the order, keeps equal balances sorted by name.
-  return { sortDays: sort === 'highest' ? sql`-${days}` : days, ...nameKey };
+  const sortDays = page.sort === 'highest' ? sql`-${totals.days}` : sql`${totals.days}`;
+
+  const selection = selectAccountRows(context, { ...MEMBER_FIELDS, sortDays });
+  const sortKey = { sortDays, ...NAME_KEY };
+  return selectPage(selection.crossJoinLateral(totals), { where, sortKey, page });
 }
 
 /** Lists the current staff in the caller's scope, each with their `balances` of every type. */
@@ -52,11 +64,9 @@ export async function listTeamBalances(context, query) {
     await settleMatchingAccounts(context, filter);
   }
 
-  const sortKey = buildSortKey(context, query.sort, leaveType);
-  const page = await selectPage(
-    selectAccountRows(context, { ...sortKey, jobTitle: members.jobTitle }),
-    { where: query.atCap ? and(filter, buildAtCapFilter(context)) : filter, sortKey, page: query },
-  );
+  const where = query.atCap ? and(filter, buildAtCapFilter(context)) : filter;
+  const selectMemberPage = query.sort === 'name' ? selectPageByName : selectPageByDays;
+  const page = await selectMemberPage(context, { where, page: query }, leaveType);
 
   const memberIds = page.items.map(item => item.memberId);
   const balances = await listMemberBalances(context, memberIds);

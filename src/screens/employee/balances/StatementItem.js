@@ -1,5 +1,6 @@
 import { formatDateRange } from '@hourwell/domain/format';
 import { roundDays } from '@hourwell/domain/leave/balance';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
@@ -20,12 +21,17 @@ function describeSource(t, entry) {
 /** One ledger entry. `hasTotal` is false for a leave type that needs no balance. */
 export function StatementItem({ entry, hasTotal }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { kind, correctedKind, date, actorName, days, withheldDays, availableDays } = entry;
+  const openRequest = () => navigation.navigate('LeaveRequest', { id: entry.leaveRequestId });
 
   return (
     <ListItem
       title={t(correctedKind ? `leave.corrections.${correctedKind}` : `leave.entryKinds.${kind}`)}
       description={describeSource(t, entry)}
+      onPress={entry.leaveRequestId ? openRequest : undefined}
+      // A chevron on some rows would break the column of figures.
+      hasChevron={false}
       right={
         <View style={styles.figures}>
           <AppText variant="strong" tone={days === 0 ? 'neutral' : undefined}>
