@@ -46,13 +46,13 @@ it('moves a late member to "In" on the open board, and opens their timesheet', a
   await createPublishedShift(manager, employee);
   await server.clock.set('2026-06-01T09:10:00Z');
   await launchAppAs(server, manager, { link: '/attendance' });
-  await screen.findByRole('tab', { name: 'Late 1' });
+  await screen.findByText('10 min late');
 
   await sendTapAt(server, employee, 'in', '2026-06-01T09:12:00Z');
+  await screen.findByText('Since 09:12');
   await pressElement('tab', 'In 1');
 
-  await waitFor(() => expect(screen.queryByText('Max Manager')).toBeNull());
-  expect(screen.getByText('Since 09:12')).toBeOnTheScreen();
+  await waitFor(() => expect(screen.queryByText('Max Manager')).not.toBeOnTheScreen());
   expect(screen.getByText('12 min late')).toBeOnTheScreen();
 
   await pressButton('Eve Employee');

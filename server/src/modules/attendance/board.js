@@ -55,7 +55,7 @@ async function listDayPunches(context, day) {
     .select()
     .from(punches)
     .where(sql`${punches.id} = any(array(${openIds} union all ${closedIds}))`)
-    .orderBy(punches.inAt);
+    .orderBy(punches.inAt, punches.id);
   return rows.map(punch => serializePunch(context, punch));
 }
 

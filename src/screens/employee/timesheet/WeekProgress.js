@@ -1,4 +1,5 @@
-import { getWeekRange } from '@hourwell/domain/time';
+import { sumBy } from '@hourwell/domain/collections';
+import { MINUTE_MS, getWeekRange } from '@hourwell/domain/time';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
@@ -8,6 +9,7 @@ import { FeatherIcon } from '../../../components/FeatherIcon';
 import { useDayFormat } from '../../../hooks/useDayFormat';
 import { useTimesheet } from '../../../queries/timesheets';
 import { useViewer } from '../../../queries/viewer';
+import { useNow } from '../../../stores/device';
 import { colors, sizes, spacing } from '../../../theme/tokens';
 
 /** Home's row with today's shift, and this week's hours against the scheduled hours. */
@@ -53,15 +55,26 @@ export function WeekProgress() {
   );
 }
 
+/** Returns today's shifts, and last night's until it ends. */
+function listCurrentShifts(dailyTotals, today, now) {
+  return dailyTotals
+    .filter(day => day.date <= today)
+    .flatMap(day => day.shifts.filter(shift => day.date === today || new Date(shift.end) > now));
+}
+
 function WeekSummary({ timesheet: { dailyTotals, totalHours, scheduledHours, unreviewedHours } }) {
   const { t } = useTranslation();
   const { today } = useViewer();
+  const now = useNow(MINUTE_MS);
   const { formatLeave, formatShifts } = useDayFormat();
 
   function getTodayText() {
-    const { shifts, leave } = dailyTotals.find(day => day.date === today);
-    if (leave.length > 0 || shifts.length > 0) {
-      return t('timesheets.progress.today', { plan: formatLeave(leave) || formatShifts(shifts) });
+    const { leave } = dailyTotals.find(day => day.date === today);
+    const shifts = listCurrentShifts(dailyTotals, today, now);
+    const isAwayAllDay = sumBy(leave, leaveDate => leaveDate.days) >= 1;
+    const plan = isAwayAllDay || shifts.length === 0 ? formatLeave(leave) : formatShifts(shifts);
+    if (plan) {
+      return t('timesheets.progress.today', { plan });
     }
     return t(
       scheduledHours > 0 ? 'timesheets.progress.noShiftToday' : 'timesheets.progress.noShifts',

@@ -32,7 +32,8 @@ export function WeekTotals({ timesheet }) {
         <Callout
           tone="info"
           icon="clock"
-          text={t('timesheets.unreviewedNote', { hours: unreviewedHours })}
+          title={t('timesheets.weekUnreviewed', { hours: unreviewedHours })}
+          text={t('timesheets.weekUnreviewedHint')}
         />
       ) : null}
     </>

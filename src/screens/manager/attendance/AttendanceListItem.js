@@ -17,7 +17,8 @@ export function AttendanceListItem({ item, date }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatActivity, formatLeave } = useDayFormat();
-  const { memberId, fullName, status } = item;
+  const { memberId, fullName, status, minutesLate } = item;
+  const delay = { hours: Math.floor(minutesLate / 60), minutes: minutesLate % 60 };
 
   return (
     <ListItem
@@ -32,29 +33,16 @@ export function AttendanceListItem({ item, date }) {
       hasChevron={false}
       onPress={() => navigation.navigate('Timesheet', { memberId, date })}
     >
-      <AttendanceWarnings item={item} date={date} />
+      {minutesLate > 0 ? (
+        <AppText variant="detail" tone="warning">
+          {t(delay.hours > 0 ? 'attendance.hoursLate' : 'attendance.minutesLate', delay)}
+        </AppText>
+      ) : null}
+      {item.punches.some(punch => punch.flags.includes('long_session')) ? (
+        <AppText variant="detail" tone="warning">
+          {t('corrections.flags.long_session')}
+        </AppText>
+      ) : null}
     </ListItem>
   );
-}
-
-function AttendanceWarnings({ item: { minutesLate, punches }, date }) {
-  const { t } = useTranslation();
-  const { formatTimeOnDate } = useDayFormat();
-  const delay = { hours: Math.floor(minutesLate / 60), minutes: minutesLate % 60 };
-
-  const warnings = [
-    minutesLate > 0 &&
-      t(delay.hours > 0 ? 'attendance.hoursLate' : 'attendance.minutesLate', delay),
-    ...punches.flatMap(({ inFlag, outFlag, deviceInAt, deviceOutAt, flags }) => [
-      inFlag && t('attendance.deviceIn', { time: formatTimeOnDate(deviceInAt, date) }),
-      outFlag && t('attendance.deviceOut', { time: formatTimeOnDate(deviceOutAt, date) }),
-      flags.includes('long_session') && t('attendance.longSession'),
-    ]),
-  ].filter(Boolean);
-
-  return warnings.map((warning, index) => (
-    <AppText key={index} variant="detail" tone="warning">
-      {warning}
-    </AppText>
-  ));
 }

@@ -71,16 +71,21 @@ export function TeamTimesheetsScreen() {
 function MemberWeekListItem({ item, date }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { memberId, fullName, totalHours, scheduledHours } = item;
+  const { memberId, fullName, totalHours, scheduledHours, projectedHours } = item;
+
+  function getDescription() {
+    if (projectedHours > totalHours) {
+      return t('teamTimesheets.projectedHours', { hours: projectedHours });
+    }
+    return scheduledHours > 0
+      ? t('teamTimesheets.scheduledHours', { hours: scheduledHours })
+      : t('teamTimesheets.noShifts');
+  }
 
   return (
     <ListItem
       title={fullName}
-      description={
-        scheduledHours > 0
-          ? t('teamTimesheets.scheduledHours', { hours: scheduledHours })
-          : t('teamTimesheets.noShifts')
-      }
+      description={getDescription()}
       left={<InitialsAvatar name={fullName} />}
       right={<AppText variant="strong">{formatHours(totalHours)}</AppText>}
       hasChevron={false}
