@@ -14,6 +14,7 @@ export function HomeMenu() {
           <MenuItem routeName="Attendance" icon="user-check" />
           <MenuItem routeName="TeamTimesheets" icon="clipboard" />
           <MenuItem routeName="TeamBalances" icon="layers" />
+          <MenuItem routeName="RecordLeave" icon="edit-3" />
           <MenuItem routeName="Employees" icon="users" />
           <MenuItem routeName="Reports" icon="bar-chart-2" />
           <MenuItem routeName="Payroll" icon="credit-card" />
