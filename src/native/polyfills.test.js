@@ -43,14 +43,11 @@ const MONEY_CASES = [
   { amount: -8.6, currency: 'EUR', expected: '-€8.60' },
   { amount: 21.1234, currency: 'GBP', expected: '£21.1234' },
   { amount: 50, currency: 'CHF', expected: 'CHF\u00a050.00' },
-].map(({ amount, currency, expected }) => {
-  const options = JSON.stringify({ style: 'currency', currency, maximumFractionDigits: 4 });
-  return {
-    name: `${amount} ${currency} is formatted as ${expected}`,
-    expression: `new Intl.NumberFormat('en', ${options}).format(${amount})`,
-    expected,
-  };
-});
+].map(({ amount, currency, expected }) => ({
+  name: `${amount} ${currency} is formatted as ${expected}`,
+  expression: `formatMoney(${amount}, '${currency}')`,
+  expected,
+}));
 
 const CASES = [
   {
@@ -66,6 +63,7 @@ const CASES = [
 function evaluateWithPolyfills(expressions) {
   const script = `
     import './src/native/polyfills.js';
+    import { formatMoney } from '@hourwell/domain/format';
     import * as time from '@hourwell/domain/time';
     console.log(JSON.stringify([${expressions.join(', ')}]));
   `;
