@@ -116,7 +116,7 @@ CREATE TABLE "ledger_entries" (
 	"accrued_days" numeric(14, 6) DEFAULT 0 NOT NULL,
 	"used_days" numeric(14, 6) DEFAULT 0 NOT NULL,
 	"pending_days" numeric(14, 6) DEFAULT 0 NOT NULL,
-	"days" double precision GENERATED ALWAYS AS (accrued_days - used_days - pending_days) STORED NOT NULL,
+	"days" numeric(14, 6) GENERATED ALWAYS AS (accrued_days - used_days - pending_days) STORED NOT NULL,
 	"withheld_days" numeric(14, 6) DEFAULT 0 NOT NULL,
 	"accrual_limit_days" numeric(14, 6),
 	"opening_days" numeric(14, 6),

@@ -1,0 +1,78 @@
+import { calculatePayslip } from '@hourwell/domain/payroll/payslip';
+import { getPeriodRange } from '@hourwell/domain/payroll/periods';
+import { listPayslipWarnings } from '@hourwell/domain/payroll/warnings';
+import { getInstantRange } from '@hourwell/domain/time';
+import { and, eq, gte, isNull, lt, lte, ne, or, sql } from 'drizzle-orm';
+import { selectPage } from '../../db/pagination.js';
+import { memberSortKey, selectMembers } from '../members/lookup.js';
+import { members } from '../members/tables.js';
+import { punches } from '../punches/tables.js';
+import { loadMemberHours } from '../timesheets/memberHours.js';
+import { findOrCreateRows } from './storage.js';
+
+/** Selects those employed on a date of `period`. A punch counts too, in case `hireDate` is wrong. */
+function buildPayeeFilter({ db, org }, period) {
+  const { start, end } = getInstantRange(getPeriodRange(period), org.timezone);
+  const isEmployed = and(
+    lte(members.hireDate, period.end),
+    or(isNull(members.deactivationDate), gte(members.deactivationDate, period.start)),
+  );
+  // With `exists`, PostgreSQL may hash all of the period's punches instead of probing the index.
+  const hasPunch = db
+    .select({ isFound: sql`true` })
+    .from(punches)
+    .where(
+      and(
+        eq(punches.memberId, members.id),
+        ne(punches.status, 'voided'),
+        gte(punches.inAt, start),
+        lt(punches.inAt, end),
+      ),
+    )
+    .limit(1);
+  return and(eq(members.orgId, org.id), or(isEmployed, hasPunch));
+}
+
+function buildDraftRow({ org }, period, { member, days }, row) {
+  const { fullName, email, jobTitle, bankRefMasked } = member;
+  const { start, end, state } = period;
+  const figures = calculatePayslip({ member, org, period, days, entries: row });
+  return {
+    ...row,
+    fullName,
+    email,
+    start,
+    end,
+    state,
+    statement: { jobTitle, bankRefMasked, ...figures },
+  };
+}
+
+function listRowWarnings({ org }, period, { member, days }, { statement }) {
+  const warnings = listPayslipWarnings({ member, org, period, days, gross: statement.gross });
+  return warnings.map(warning => ({ ...warning, memberId: member.id, fullName: member.fullName }));
+}
+
+/**
+ * Calculates a page of a draft period from current data. Returns what `selectFinalizedPage` does
+ * for a finalized one, and the `warnings` that the calculation raised.
+ */
+export async function calculateDraftPage(context, period, { memberFilter, page }) {
+  const { items: payees, nextCursor } = await selectPage(selectMembers(context), {
+    where: and(buildPayeeFilter(context, period), memberFilter),
+    sortKey: memberSortKey,
+    page,
+  });
+  const memberIds = payees.map(member => member.id);
+  const rows = await findOrCreateRows(context, period, memberIds);
+  const rowByMemberId = new Map(rows.map(row => [row.memberId, row]));
+  const payeeHours = await loadMemberHours(context, payees, getPeriodRange(period));
+
+  const items = payeeHours.map(hours =>
+    buildDraftRow(context, period, hours, rowByMemberId.get(hours.member.id)),
+  );
+  const warnings = payeeHours.flatMap((hours, index) =>
+    listRowWarnings(context, period, hours, items[index]),
+  );
+  return { items, nextCursor, warnings };
+}
