@@ -5,6 +5,7 @@ import {
   emailSchema,
   idSchema,
   nameSchema,
+  reasonSchema,
   searchQuerySchema,
   shortTextSchema,
   weekdaySchema,
@@ -54,7 +55,17 @@ export const memberCreationSchema = memberUpdateSchema.extend({
 
 export const memberSearchQuerySchema = searchQuerySchema.extend({ teamId: idSchema.optional() });
 
+export const memberListQuerySchema = memberSearchQuerySchema.extend({
+  status: z.enum(MEMBER_STATUSES).optional(),
+});
+
 export const colleagueQuerySchema = memberSearchQuerySchema.extend({
   // 'approvers' have a role that can decide requests; 'managed' are those the caller manages.
   group: z.enum(['all', 'approvers', 'managed']).default('all'),
 });
+
+export const progressNoteSchema = z.object({ text: reasonSchema });
+
+export const teamCreationSchema = z.object({ name: nameSchema, managerId: idSchema.nullish() });
+export const teamUpdateSchema = teamCreationSchema.partial();
+export const teamQuerySchema = searchQuerySchema.extend({ managerId: idSchema.optional() });

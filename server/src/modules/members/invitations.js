@@ -3,8 +3,8 @@ import { ConflictError } from '../../errors.js';
 import { enqueueEmails, getAppUrl } from '../../mail/outbox.js';
 import { publishMemberChange } from '../../realtime/events.js';
 import { getToday } from '../orgs/calendar.js';
-import { assertPermission } from './access.js';
-import { getMember, getTeam } from './lookup.js';
+import { assertPermission, getPermittedMember } from './access.js';
+import { getMember, lockTeam } from './lookup.js';
 import { members } from './tables.js';
 
 export function inviteMember(context, input) {
@@ -19,12 +19,21 @@ export function inviteMember(context, input) {
   });
 }
 
-async function assertReferencesExist(context, { managerId, teamId }) {
+export async function resendInvitation(context, memberId) {
+  const member = await getPermittedMember(context, 'org.manage', memberId);
+  if (member.status !== 'invited') {
+    throw new ConflictError('not_invited', `Member ${member.id} has status "${member.status}".`);
+  }
+  await enqueueInvitations(context, [member]);
+}
+
+/** Throws 404 for a `managerId` or `teamId` of another organization. */
+export async function assertReferencesExist(context, { managerId, teamId }) {
   if (managerId) {
     await getMember(context, managerId);
   }
   if (teamId) {
-    await getTeam(context, teamId);
+    await lockTeam(context, teamId, 'key share');
   }
 }
 

@@ -45,10 +45,20 @@ export async function lockMember(context, memberId) {
   return member;
 }
 
-export async function getTeam({ db, org }, teamId) {
-  const [team] = await db
+function selectTeam({ db, org }, teamId) {
+  return db
     .select()
     .from(teams)
     .where(and(eq(teams.orgId, org.id), eq(teams.id, teamId)));
+}
+
+export async function getTeam(context, teamId) {
+  const [team] = await selectTeam(context, teamId);
+  return requireRecord(team, 'Team', teamId);
+}
+
+/** `strength` 'key share' only prevents deletion. Lock a team before any member. */
+export async function lockTeam(context, teamId, strength) {
+  const [team] = await selectTeam(context, teamId).for(strength);
   return requireRecord(team, 'Team', teamId);
 }

@@ -1,5 +1,6 @@
 import { MEMBER_STATUSES, PAY_TYPES } from '@hourwell/domain/members/schemas';
 import { ROLES } from '@hourwell/domain/permissions';
+import { sql } from 'drizzle-orm';
 import {
   date,
   index,
@@ -31,7 +32,11 @@ export const teams = pgTable(
     name: text().notNull(),
     managerId: uuid().references(() => members.id),
   },
-  table => [index().on(table.orgId, table.name), index().on(table.managerId)],
+  table => [
+    uniqueIndex('teams_org_id_name_unique').on(table.orgId, sql`lower(${table.name})`),
+    index().on(table.orgId, table.name),
+    index().on(table.managerId),
+  ],
 );
 
 /** A membership together with its employee profile. */
@@ -74,6 +79,19 @@ export const members = pgTable(
     index().on(table.managerId),
     index().on(table.teamId),
   ],
+);
+
+export const progressNotes = pgTable(
+  'progress_notes',
+  {
+    id: defineIdColumn(),
+    orgId: defineOrgIdColumn(),
+    memberId: defineMemberIdColumn().notNull(),
+    authorId: defineMemberIdColumn().notNull(),
+    date: date().notNull(),
+    text: text().notNull(),
+  },
+  table => [index().on(table.memberId)],
 );
 
 export function defineMemberIdColumn() {
