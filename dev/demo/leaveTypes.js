@@ -38,7 +38,7 @@ export async function addDemoLeaveTypes(demo) {
   const openingRows = Object.entries(demo.memberByKey).map(([key, member], index) => ({
     memberId: member.id,
     leaveTypeId,
-    days: CAPPED_MEMBER_KEYS.includes(key) ? vacation.capDays - 1 : 8 + ((index * 2.5) % 11),
+    days: CAPPED_MEMBER_KEYS.includes(key) ? vacation.capDays - 1 : 10 + ((index * 2.5) % 9),
   }));
   await postOpeningBalances(context, openingRows);
   await setMemberRate(context, {

@@ -14,6 +14,7 @@ CREATE TYPE "public"."punch_status" AS ENUM('open', 'closed', 'corrected', 'void
 CREATE TYPE "public"."revision_action" AS ENUM('use_device_time', 'keep_server_time', 'add', 'edit', 'close', 'void');--> statement-breakpoint
 CREATE TYPE "public"."tap_flag" AS ENUM('clock_skew', 'late_sync');--> statement-breakpoint
 CREATE TYPE "public"."tap_kind" AS ENUM('in', 'out');--> statement-breakpoint
+CREATE TYPE "public"."report_type" AS ENUM('hours', 'overtime', 'absence', 'leave-usage', 'efficiency');--> statement-breakpoint
 CREATE TYPE "public"."request_kind" AS ENUM('swap', 'change', 'punchCorrection');--> statement-breakpoint
 CREATE TYPE "public"."shift_state" AS ENUM('draft', 'published');--> statement-breakpoint
 CREATE TABLE "rate_limits" (
@@ -369,6 +370,26 @@ CREATE TABLE "taps" (
 	"review_comment" text
 );
 --> statement-breakpoint
+CREATE TABLE "report_share_items" (
+	"org_id" uuid NOT NULL,
+	"share_id" uuid NOT NULL,
+	"item_index" integer NOT NULL,
+	"item" jsonb NOT NULL,
+	CONSTRAINT "report_share_items_share_id_item_index_pk" PRIMARY KEY("share_id","item_index")
+);
+--> statement-breakpoint
+CREATE TABLE "report_shares" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"org_id" uuid NOT NULL,
+	"type" "report_type" NOT NULL,
+	"range" jsonb NOT NULL,
+	"snapshot" jsonb NOT NULL,
+	"sender_id" uuid NOT NULL,
+	"recipient_ids" uuid[] NOT NULL,
+	"note" text NOT NULL,
+	"sent_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "requests" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"org_id" uuid NOT NULL,
@@ -382,7 +403,9 @@ CREATE TABLE "requests" (
 	"kind" "request_kind" NOT NULL,
 	"payload" jsonb NOT NULL,
 	"snapshot" jsonb,
-	"date" date NOT NULL
+	"date" date NOT NULL,
+	"colleague_id" uuid,
+	"accepted_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "shifts" (
@@ -476,9 +499,14 @@ ALTER TABLE "taps" ADD CONSTRAINT "taps_org_id_orgs_id_fk" FOREIGN KEY ("org_id"
 ALTER TABLE "taps" ADD CONSTRAINT "taps_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "taps" ADD CONSTRAINT "taps_punch_id_punches_id_fk" FOREIGN KEY ("punch_id") REFERENCES "public"."punches"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "taps" ADD CONSTRAINT "taps_reviewer_id_members_id_fk" FOREIGN KEY ("reviewer_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "report_share_items" ADD CONSTRAINT "report_share_items_org_id_orgs_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."orgs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "report_share_items" ADD CONSTRAINT "report_share_items_share_id_report_shares_id_fk" FOREIGN KEY ("share_id") REFERENCES "public"."report_shares"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "report_shares" ADD CONSTRAINT "report_shares_org_id_orgs_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."orgs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "report_shares" ADD CONSTRAINT "report_shares_sender_id_members_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "requests" ADD CONSTRAINT "requests_org_id_orgs_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."orgs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "requests" ADD CONSTRAINT "requests_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "requests" ADD CONSTRAINT "requests_decider_id_members_id_fk" FOREIGN KEY ("decider_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "requests" ADD CONSTRAINT "requests_colleague_id_members_id_fk" FOREIGN KEY ("colleague_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shifts" ADD CONSTRAINT "shifts_org_id_orgs_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."orgs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shifts" ADD CONSTRAINT "shifts_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
@@ -524,8 +552,11 @@ CREATE UNIQUE INDEX "punches_one_open_index" ON "punches" USING btree ("member_i
 CREATE INDEX "punches_review_index" ON "punches" USING btree ("org_id","member_id") WHERE (in_flag is not null or out_flag is not null or (not is_length_reviewed and (out_at is null or out_at - in_at > interval '57600000 ms')));--> statement-breakpoint
 CREATE UNIQUE INDEX "taps_member_id_client_id_index" ON "taps" USING btree ("member_id","client_id");--> statement-breakpoint
 CREATE INDEX "taps_conflict_index" ON "taps" USING btree ("org_id","conflict_state","member_id") WHERE conflict_state is not null;--> statement-breakpoint
+CREATE INDEX "report_shares_org_id_sent_at_id_index" ON "report_shares" USING btree ("org_id","sent_at","id");--> statement-breakpoint
 CREATE INDEX "requests_member_id_created_at_id_index" ON "requests" USING btree ("member_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "requests_org_id_created_at_id_index" ON "requests" USING btree ("org_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "requests_org_id_state_date_index" ON "requests" USING btree ("org_id","state","date");--> statement-breakpoint
+CREATE INDEX "requests_org_id_decided_at_id_index" ON "requests" USING btree ("org_id","decided_at","id");--> statement-breakpoint
+CREATE INDEX "requests_colleague_id_index" ON "requests" USING btree ("colleague_id");--> statement-breakpoint
 CREATE INDEX "shifts_member_id_start_index" ON "shifts" USING btree ("member_id","start");--> statement-breakpoint
 CREATE INDEX "shifts_org_id_start_id_index" ON "shifts" USING btree ("org_id","start","id");

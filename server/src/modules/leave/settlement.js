@@ -1,5 +1,6 @@
 // Settling an account posts the expiries and accruals that have fallen due. Every read and every
 // change of a ledger or of its terms settles first, so no balance depends on a job having run.
+import { splitIntoBatches } from '@hourwell/domain/collections';
 import { getMonth, isSettlementDue, listScheduledEntries } from '@hourwell/domain/leave/accrual';
 import { and, eq, isNull, lt, lte, or } from 'drizzle-orm';
 import { matchAny } from '../../db/filters.js';
@@ -18,10 +19,7 @@ const BATCH_MEMBER_COUNT = 250;
 
 /** Splits ids into batches in ascending order, which is the order in which members are locked. */
 export function splitMemberIds(memberIds) {
-  const sortedIds = [...new Set(memberIds)].sort();
-  return Array.from({ length: Math.ceil(sortedIds.length / BATCH_MEMBER_COUNT) }, (_, index) =>
-    sortedIds.slice(index * BATCH_MEMBER_COUNT, (index + 1) * BATCH_MEMBER_COUNT),
-  );
+  return splitIntoBatches([...new Set(memberIds)].sort(), BATCH_MEMBER_COUNT);
 }
 
 function settleBatch(context, memberIds) {

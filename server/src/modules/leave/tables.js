@@ -2,7 +2,6 @@ import { sql } from 'drizzle-orm';
 import {
   boolean,
   date,
-  doublePrecision,
   index,
   pgEnum,
   pgTable,
@@ -96,8 +95,8 @@ export const ledgerEntries = pgTable(
     accruedDays: defineChangeColumn(),
     usedDays: defineChangeColumn(),
     pendingDays: defineChangeColumn(),
-    // The change to the available days. It is only shown and sorted by, and floats sum faster.
-    days: doublePrecision()
+    // The change to the available days.
+    days: defineDaysColumn()
       .notNull()
       .generatedAlwaysAs(sql`accrued_days - used_days - pending_days`),
     withheldDays: defineChangeColumn(),

@@ -40,7 +40,7 @@ function selectPageByName(context, { where, page }) {
 function selectPageByDays(context, { where, page }, { requiresBalance }) {
   const column = requiresBalance ? ledgerEntries.days : ledgerEntries.usedDays;
   const totals = context.db
-    .select({ days: sql`round(coalesce(sum(${column}), 0)::numeric, 6)`.as('total_days') })
+    .select({ days: sql`coalesce(sum(${column}), 0)`.as('total_days') })
     .from(ledgerEntries)
     .where(matchAccount(context, ledgerEntries, OUTER_ACCOUNT))
     .as('totals');
