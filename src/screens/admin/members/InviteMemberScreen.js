@@ -1,19 +1,34 @@
 import { memberCreationSchema } from '@hourwell/domain/members/schemas';
-import { ROLES } from '@hourwell/domain/permissions';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FormMemberSelect } from '../../../components/form/FormMemberSelect';
+import { AppText } from '../../../components/AppText';
 import { FormPage } from '../../../components/form/FormPage';
-import { FormSelect } from '../../../components/form/FormSelect';
-import { EMAIL_INPUT_PROPS, FormTextInput } from '../../../components/form/FormTextInput';
+import { ListItem } from '../../../components/ListItem';
+import { ListSection } from '../../../components/ListSection';
 import { useApiForm } from '../../../hooks/useApiForm';
 import { useInviteMember } from '../../../queries/members';
+import { useViewer } from '../../../queries/viewer';
 import { showToast } from '../../../utils/toast';
+import { FORM_SECTIONS, buildMemberInput } from './formSections';
+import { ProfileFields } from './MemberFields';
+
+const OPTIONAL_SECTION_NAMES = ['hours', 'pay', 'benefits'];
+const DEFAULT_VALUES = Object.assign(
+  {},
+  ...Object.values(FORM_SECTIONS).map(section => section.defaultValues),
+);
 
 export function InviteMemberScreen({ navigation }) {
   const { t } = useTranslation();
+  const { today } = useViewer();
+  const [openSectionNames, setOpenSectionNames] = useState([]);
+  const closedSectionNames = OPTIONAL_SECTION_NAMES.filter(
+    name => !openSectionNames.includes(name),
+  );
   const form = useApiForm({
     schema: memberCreationSchema,
-    defaultValues: { fullName: '', email: '', role: 'employee', managerId: null },
+    defaultValues: { ...DEFAULT_VALUES, hireDate: today },
+    buildInput: buildMemberInput,
     mutation: useInviteMember(),
     onSuccess({ email }) {
       showToast(t('members.invited', { email }));
@@ -23,26 +38,38 @@ export function InviteMemberScreen({ navigation }) {
 
   return (
     <FormPage form={form} submitLabel={t('members.invite')}>
-      <FormTextInput
-        form={form}
-        name="fullName"
-        label={t('members.fullName')}
-        autoCapitalize="words"
-      />
-      <FormTextInput {...EMAIL_INPUT_PROPS} form={form} name="email" label={t('members.email')} />
-      <FormSelect
-        form={form}
-        name="role"
-        label={t('members.role')}
-        options={ROLES.map(role => ({ value: role, label: t(`roles.${role}`) }))}
-      />
-      <FormMemberSelect
-        form={form}
-        name="managerId"
-        label={t('members.manager')}
-        group="approvers"
-        noneLabel={t('members.noManager')}
-      />
+      <ProfileFields form={form} />
+      {openSectionNames.map(name => (
+        <OptionalSection key={name} name={name} form={form} />
+      ))}
+      {closedSectionNames.length > 0 ? (
+        <ListSection title={t('members.optionalSections')}>
+          {closedSectionNames.map(name => (
+            <ListItem
+              key={name}
+              icon="plus"
+              tone="accent"
+              title={t(`members.sections.${name}`)}
+              hasChevron={false}
+              onPress={() => setOpenSectionNames([...openSectionNames, name])}
+            />
+          ))}
+        </ListSection>
+      ) : null}
     </FormPage>
+  );
+}
+
+function OptionalSection({ name, form }) {
+  const { t } = useTranslation();
+  const { Fields } = FORM_SECTIONS[name];
+
+  return (
+    <>
+      <AppText variant="heading" role="heading">
+        {t(`members.sections.${name}`)}
+      </AppText>
+      <Fields form={form} />
+    </>
   );
 }

@@ -1,4 +1,3 @@
-import { MAX_PAGE_SIZE } from '@hourwell/domain/limits';
 import { MESSAGE_AUDIENCES, messageCreationSchema } from '@hourwell/domain/messages/schemas';
 import { getPermissionScope } from '@hourwell/domain/permissions';
 import { useTranslation } from 'react-i18next';
@@ -6,10 +5,9 @@ import { FilterTabs } from '../../../components/FilterTabs';
 import { FieldFrame } from '../../../components/form/FieldFrame';
 import { FormMemberSelect } from '../../../components/form/FormMemberSelect';
 import { FormPage } from '../../../components/form/FormPage';
-import { FormSearchSelect } from '../../../components/form/FormSearchSelect';
+import { FormTeamSelect } from '../../../components/form/FormTeamSelect';
 import { FormTextInput } from '../../../components/form/FormTextInput';
 import { useApiForm } from '../../../hooks/useApiForm';
-import { useTeams } from '../../../queries/members';
 import { useSendMessage } from '../../../queries/messages';
 import { useViewer } from '../../../queries/viewer';
 
@@ -49,7 +47,14 @@ export function NewMessageScreen({ navigation }) {
       {audience === 'direct' ? (
         <FormMemberSelect form={form} name="targetId" label={t('messages.person')} />
       ) : null}
-      {audience === 'team' ? <AudienceTeamSelect form={form} scope={scope} /> : null}
+      {audience === 'team' ? (
+        <FormTeamSelect
+          form={form}
+          name="targetId"
+          managerId={scope === 'all' ? undefined : member.id}
+          noneLabel={t('messages.myTeam')}
+        />
+      ) : null}
       <FormTextInput
         form={form}
         name="body"
@@ -58,24 +63,5 @@ export function NewMessageScreen({ navigation }) {
         multiline
       />
     </FormPage>
-  );
-}
-
-function AudienceTeamSelect({ form, scope }) {
-  const { t } = useTranslation();
-  const { member } = useViewer();
-  const teams = useTeams({ limit: MAX_PAGE_SIZE }).data?.items ?? [];
-  const options = teams
-    .filter(team => scope === 'all' || team.managerId === member.id)
-    .map(team => ({ value: team.id, label: team.name }));
-
-  return (
-    <FormSearchSelect
-      form={form}
-      name="targetId"
-      label={t('common.team')}
-      options={options}
-      noneLabel={t('messages.myTeam')}
-    />
   );
 }

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { InitialsAvatar } from '../../../components/InitialsAvatar';
@@ -8,7 +9,8 @@ import { NameSheet } from './NameSheet';
 
 export function ProfileSection() {
   const { t } = useTranslation();
-  const { fullName, email, role, jobTitle, teamName } = useViewer().member;
+  const navigation = useNavigation();
+  const { id, fullName, email, role, jobTitle, teamName } = useViewer().member;
   const [isEditing, setIsEditing] = useState(false);
 
   return (
@@ -26,6 +28,11 @@ export function ProfileSection() {
         <ListItem title={t('settings.role')} value={t(`roles.${role}`)} />
         <ListItem title={t('settings.jobTitle')} value={jobTitle || t('common.none')} />
         <ListItem title={t('common.team')} value={teamName ?? t('common.none')} />
+        <ListItem
+          title={t('settings.record')}
+          description={t('settings.recordHint')}
+          onPress={() => navigation.navigate('Employee', { id })}
+        />
       </ListSection>
       {isEditing ? <NameSheet fullName={fullName} onClose={() => setIsEditing(false)} /> : null}
     </>
