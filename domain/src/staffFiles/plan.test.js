@@ -57,6 +57,15 @@ describe('planRows', () => {
     assert.equal(row.fields.teamName, 'Bakery');
   });
 
+  it('reads İzmir and izmir as one team', () => {
+    const rows = planLines([
+      'Email,Name,Team',
+      'al@example.com,Al,İzmir',
+      'bo@example.com,Bo,izmir',
+    ]);
+    assert.equal(rows[1].fields.teamName, 'İzmir');
+  });
+
   it('finds a manager by a unique name', () => {
     const [row] = planLines(['Email,Name,Manager', 'bo@example.com,Bo,inês prado'], [INES]);
     assert.equal(row.fields.managerEmail, 'ines@example.com');

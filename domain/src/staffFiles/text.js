@@ -8,7 +8,8 @@ export function normalizeText(text) {
 
 /** Returns the key by which the names of people and teams match. */
 export function getNameKey(name) {
-  return normalizeText(name).toLowerCase();
+  // As in PostgreSQL's index of team names, "İ" equals "i", and "Σ" always equals "σ".
+  return normalizeText(name).replaceAll('İ', 'i').toLowerCase().replaceAll('ς', 'σ');
 }
 
 /** Returns the key by which headers and keywords match: "E-Mail" and "e_mail" give "email". */

@@ -10,6 +10,7 @@ import { postOpeningBalances } from '../leave/openingBalances.js';
 import { applyMemberChanges } from '../members/changes.js';
 import { buildMemberRow, enqueueInvitations } from '../members/invitations.js';
 import { lockMembers } from '../members/lookup.js';
+import { isUniqueViolation } from '../members/storage.js';
 import { members, teams } from '../members/tables.js';
 import { listAllTeams } from './lookup.js';
 
@@ -44,10 +45,15 @@ function lockImports({ db, org }) {
   return db.execute(sql`select pg_advisory_xact_lock(hashtext('import'), hashtext(${org.id}))`);
 }
 
+function throwInsertError(error) {
+  const message = 'A member or team of the file was created after the import was planned.';
+  throw isUniqueViolation(error) ? new ConflictError('import_outdated', message) : error;
+}
+
 async function insertTeams(context, rows) {
   const names = listNewTeamNames(rows, await listAllTeams(context));
   const teamRows = names.map(name => ({ orgId: context.org.id, name }));
-  await insertRows(context, teams, teamRows);
+  await insertRows(context, teams, teamRows).catch(throwInsertError);
 }
 
 async function insertMembers(context, rows) {
@@ -55,11 +61,7 @@ async function insertMembers(context, rows) {
     const memberRows = batch.map(({ email, fields: { teamName, managerEmail, ...profile } }) =>
       buildMemberRow(context, { ...profile, email }),
     );
-    const { rowCount } = await context.db.insert(members).values(memberRows).onConflictDoNothing();
-    if (rowCount < batch.length) {
-      const message = 'A member in the file was created while it was being imported.';
-      throw new ConflictError('import_outdated', message);
-    }
+    await insertRows(context, members, memberRows).catch(throwInsertError);
     await enqueueInvitations(context, memberRows);
   }
 }
