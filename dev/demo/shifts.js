@@ -34,15 +34,15 @@ function buildShift({ org }, member, date) {
   };
 }
 
-/** Publishes the history and this week, and leaves next week as a draft. */
+/** Publishes the history, this week and next week, and leaves the week after as a draft. */
 export async function addDemoShifts(demo) {
-  const dates = listDates({ from: demo.getDate(-HISTORY_WEEK_COUNT, 0), to: demo.getDate(1, 6) });
+  const dates = listDates({ from: demo.getDate(-HISTORY_WEEK_COUNT, 0), to: demo.getDate(2, 6) });
   const rows = Object.values(demo.memberByKey).flatMap(member =>
     dates
       .filter(date => member.workingWeekdays.includes(getWeekday(date)))
       .map(date => ({
         ...buildShift(demo, member, date),
-        state: date < demo.getDate(1, 0) ? 'published' : 'draft',
+        state: date < demo.getDate(2, 0) ? 'published' : 'draft',
       })),
   );
   await insertRows(demo.createContext('amara'), shifts, rows);

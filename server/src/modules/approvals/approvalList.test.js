@@ -1,12 +1,22 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
 import { getBody } from '../../../testing/apiClient.js';
+import { createMember } from '../../../testing/factories/company.js';
 import { decideLeave, requestLeave } from '../../../testing/factories/leave.js';
 import {
   createApprovedFixture,
   createPendingFixture,
   listLeaveNotifications,
 } from '../../../testing/factories/leaveRequests.js';
+import { requestCorrection } from '../../../testing/factories/punches.js';
+import {
+  createAcceptedSwap,
+  createShiftFixture,
+  decideRequest,
+  requestChange,
+  requestSwap,
+} from '../../../testing/factories/shiftRequests.js';
+import { buildShiftTimes } from '../../../testing/factories/shifts.js';
 import { startTestServer } from '../../../testing/testServer.js';
 import { remindLeaveApprovers } from '../leaveRequests/tasks.js';
 
@@ -18,28 +28,83 @@ async function listIds(member, path, query) {
   return (await getBody(member.get(path, query))).items.map(item => item.id);
 }
 
-async function createTwoRequests() {
-  const { request: laterRequest, ...fixture } = await createPendingFixture(server);
-  const soonerRequest = await getBody(requestLeave(fixture.employee, fixture.leaveType, TOMORROW));
-  return { ...fixture, soonerRequest, laterRequest };
+/** Reads the list one item a page, so that each cursor is exercised. */
+async function listApprovalKinds(member, query) {
+  const { items, nextCursor } = await getBody(member.get('/approvals', { ...query, limit: 1 }));
+  const laterKinds = nextCursor
+    ? await listApprovalKinds(member, { ...query, cursor: nextCursor })
+    : [];
+  return [...items.map(item => item.kind), ...laterKinds];
 }
 
-it('lists and counts pending requests, soonest start first', async () => {
-  const { manager, soonerRequest, laterRequest } = await createTwoRequests();
+/** The correction concerns 29 May, the change 1 June, the swap 2 June and the leave 1 June. */
+async function createMixedFixture() {
+  const fixture = await createShiftFixture(server);
+  const { employee, leaveType } = fixture;
+  const punchTimes = { inAt: '2026-05-29T09:00:00Z', outAt: '2026-05-29T17:00:00Z' };
+  const leaveDates = { startDate: '2026-06-01', endDate: '2026-06-01' };
+  return {
+    ...fixture,
+    swap: await createAcceptedSwap(fixture),
+    change: await getBody(requestChange(fixture, buildShiftTimes('2026-06-01'))),
+    leave: await getBody(requestLeave(employee, leaveType, leaveDates)),
+    correction: await getBody(requestCorrection(employee, punchTimes)),
+  };
+}
 
-  assert.deepEqual(await listIds(manager, '/approvals'), [soonerRequest.id, laterRequest.id]);
-  assert.deepEqual(await getBody(manager.get('/approvals/counts')), { total: 2, leave: 2 });
+it('pages pending requests of every kind, soonest start first', async () => {
+  const { manager } = await createMixedFixture();
+
+  assert.deepEqual(await listApprovalKinds(manager), [
+    'punchCorrection',
+    'change',
+    'leave',
+    'swap',
+  ]);
 });
 
-it('lists the history, latest decision first', async () => {
-  const { manager, soonerRequest, laterRequest } = await createTwoRequests();
-  await decideLeave(manager, laterRequest, 'denied');
+it('counts pending requests by category', async () => {
+  const { manager } = await createMixedFixture();
+
+  const counts = await getBody(manager.get('/approvals/counts'));
+
+  assert.deepEqual(counts, { total: 4, leave: 1, shifts: 2, punches: 1 });
+});
+
+it('filters by category', async () => {
+  const { manager } = await createMixedFixture();
+
+  assert.deepEqual(await listApprovalKinds(manager, { category: 'shifts' }), ['change', 'swap']);
+});
+
+it('pages the history, latest decision first', async () => {
+  const { manager, swap, leave, correction } = await createMixedFixture();
+  await decideRequest(manager, correction);
   server.clock.advance(1000);
-  await decideLeave(manager, soonerRequest, 'approved');
+  await decideLeave(manager, leave, 'denied');
+  server.clock.advance(1000);
+  await decideRequest(manager, swap);
 
-  const ids = await listIds(manager, '/approvals', { view: 'history' });
+  const kinds = await listApprovalKinds(manager, { view: 'history' });
 
-  assert.deepEqual(ids, [soonerRequest.id, laterRequest.id]);
+  assert.deepEqual(kinds, ['swap', 'leave', 'punchCorrection']);
+});
+
+it('omits the swaps that the colleague has not accepted', async () => {
+  const { manager, ...fixture } = await createShiftFixture(server);
+  const declinedSwap = await getBody(requestSwap(fixture));
+  await getBody(fixture.colleague.post(`/requests/${declinedSwap.id}/decline`));
+  await getBody(requestSwap(fixture));
+
+  assert.deepEqual(await listApprovalKinds(manager), []);
+  assert.deepEqual(await listApprovalKinds(manager, { view: 'history' }), []);
+});
+
+it("omits the requests of another manager's team", async () => {
+  const { admin } = await createMixedFixture();
+  const otherManager = await createMember(server, admin, { role: 'manager' });
+
+  assert.deepEqual(await listApprovalKinds(otherManager), []);
 });
 
 it('returns 403 for an employee', async () => {

@@ -2,7 +2,7 @@
 // columns of `defineRequestColumns`.
 import { and, eq } from 'drizzle-orm';
 import { ConflictError, requireRecord } from '../../errors.js';
-import { getMember, lockMember } from '../members/lookup.js';
+import { getMember, lockMembers } from '../members/lookup.js';
 
 export async function getRequest({ db, org }, table, requestId) {
   const [request] = await db
@@ -12,11 +12,14 @@ export async function getRequest({ db, org }, table, requestId) {
   return requireRecord(request, 'Request', requestId);
 }
 
-/** Locks the request's member, and returns `{ request, member }` as read under that lock. */
+/**
+ * Locks the request's member and, for a swap, its colleague. One statement locks both, so opposite
+ * swaps cannot deadlock. Returns `{ request, member, colleague? }` as read under that lock.
+ */
 export async function lockRequest(context, table, requestId) {
-  const { memberId } = await getRequest(context, table, requestId);
-  const member = await lockMember(context, memberId);
-  return { member, request: await getRequest(context, table, requestId) };
+  const { memberId, colleagueId } = await getRequest(context, table, requestId);
+  const [member, colleague] = await lockMembers(context, [memberId, colleagueId].filter(Boolean));
+  return { member, colleague, request: await getRequest(context, table, requestId) };
 }
 
 /** The error's details say who decided first, and how. */

@@ -1,4 +1,4 @@
-import { approvalQuerySchema } from '@hourwell/domain/leaveRequests/schemas';
+import { approvalQuerySchema } from '@hourwell/domain/approvals/schemas';
 import { Router } from 'express';
 import { countApprovals, listApprovals } from './approvalList.js';
 

@@ -1,8 +1,9 @@
+import { splitIntoBatches } from '@hourwell/domain/collections';
 import { getPermissionScope } from '@hourwell/domain/permissions';
 import { and, eq } from 'drizzle-orm';
 import { runTransaction } from '../../db/transaction.js';
 import { ForbiddenError } from '../../errors.js';
-import { publishAdminChange, publishPrivateChange } from '../../realtime/events.js';
+import { publishMembersChange } from '../../realtime/events.js';
 import { assertPermission, buildListFilter } from '../members/access.js';
 import { lockMembers } from '../members/lookup.js';
 import { members } from '../members/tables.js';
@@ -32,24 +33,17 @@ export async function listScheduledMemberIds(context, { teamId, shiftFilter }) {
   return rows.map(row => row.memberId);
 }
 
-function publishBatchChange(context, batchMembers) {
-  const readerIds = batchMembers.flatMap(item => [item.id, item.managerId, item.teamManagerId]);
-  publishPrivateChange(context, [...new Set(readerIds)].filter(Boolean), ['shifts']);
-  publishAdminChange(context, ['shifts']);
-}
-
 /**
  * Calls `writeShifts(txContext, lockedMembers)` for each batch of `memberIds`, and returns the
  * results. Each batch is its own transaction, so a punch never waits for the whole organization.
  */
 export async function writeShiftsInBatches(context, memberIds, writeShifts) {
   const results = [];
-  for (let index = 0; index < memberIds.length; index += BATCH_MEMBER_COUNT) {
-    const batchIds = memberIds.slice(index, index + BATCH_MEMBER_COUNT);
+  for (const batchIds of splitIntoBatches(memberIds, BATCH_MEMBER_COUNT)) {
     await runTransaction(context, async txContext => {
       const lockedMembers = await lockMembers(txContext, batchIds);
       results.push(await writeShifts(txContext, lockedMembers));
-      publishBatchChange(txContext, lockedMembers);
+      publishMembersChange(txContext, lockedMembers, ['shifts']);
     });
   }
   return results;

@@ -15,13 +15,15 @@ const CAUSE_BY_CONFLICT = {
  * Throws 400 or 409 unless all `revisions` can be saved together. Writes nothing. A revision is
  * `{ shift, member, previousShift? }`: the proposed row, its member, and the stored row if any.
  */
-export async function assertValidRevisions(context, revisions) {
+export async function assertValidRevisions(context, revisions, { ignoresDrafts } = {}) {
   for (const revision of revisions) {
     const { shift, member } = revision;
     shiftDurationSchema.parse(shift);
 
     const date = getDateInZone(shift.start, context.org.timezone);
-    const otherShifts = await listOtherShifts(context, shift, revisions);
+    const otherShifts = (await listOtherShifts(context, shift, revisions)).filter(
+      other => !ignoresDrafts || other.state === 'published',
+    );
     const approvedLeaveDates = await listBlockingLeave(context, revision, date);
     const code = findShiftConflict({ ...shift, date }, { member, otherShifts, approvedLeaveDates });
     if (code) {

@@ -14,12 +14,17 @@ export function buildShiftRangeFilter({ org }, range) {
   return and(eq(shifts.orgId, org.id), gte(shifts.start, start), lt(shifts.start, end));
 }
 
-/** Throws 404 for a shift of another organization. Checks no permission. */
-export async function getShift({ db, org }, shiftId) {
-  const [shift] = await db
+/** Omits the ids that the organization lacks. Checks no permission. */
+export function getShifts({ db, org }, shiftIds) {
+  return db
     .select()
     .from(shifts)
-    .where(and(eq(shifts.orgId, org.id), eq(shifts.id, shiftId)));
+    .where(and(eq(shifts.orgId, org.id), matchAny(shifts.id, shiftIds)));
+}
+
+/** Throws 404 for a shift of another organization. Checks no permission. */
+export async function getShift(context, shiftId) {
+  const [shift] = await getShifts(context, [shiftId]);
   return requireRecord(shift, 'Shift', shiftId);
 }
 

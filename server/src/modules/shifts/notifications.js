@@ -4,12 +4,14 @@ import { getShiftWallClock } from '@hourwell/domain/shifts/times';
 import { getDateInZone } from '@hourwell/domain/time';
 import { sendNotifications } from '../notifications/delivery.js';
 
-function describeShift({ org }, shift) {
+export function describeShiftTimes({ org }, shift) {
   const { date, startTime, endTime } = getShiftWallClock(shift, org.timezone);
+  return `${formatDate(date)}, ${startTime} – ${endTime}`;
+}
+
+function describeShift(context, shift) {
   const breakText = shift.breakMin > 0 && `${shift.breakMin} min break`;
-  return [formatDate(date), `${startTime} – ${endTime}`, breakText, shift.label]
-    .filter(Boolean)
-    .join(', ');
+  return [describeShiftTimes(context, shift), breakText, shift.label].filter(Boolean).join(', ');
 }
 
 function buildNotification({ memberId, title, lines, date }) {

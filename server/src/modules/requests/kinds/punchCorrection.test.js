@@ -8,6 +8,7 @@ import {
   listNotificationTitles,
   requestCorrection,
 } from '../../../../testing/factories/punches.js';
+import { decideRequest } from '../../../../testing/factories/shiftRequests.js';
 import { startTestServer } from '../../../../testing/testServer.js';
 
 const server = await startTestServer();
@@ -31,10 +32,6 @@ async function createRequestFixture(change = createTimes('08:00', '17:00')) {
   const fixture = await createPunchFixture();
   const payload = { punchId: fixture.punch.id, ...change };
   return { ...fixture, request: await getBody(requestCorrection(fixture.employee, payload)) };
-}
-
-function decideRequest(decider, request, decision = 'approved') {
-  return decider.post(`/requests/${request.id}/decide`, { decision });
 }
 
 for (const [name, change, expectedHours] of [
