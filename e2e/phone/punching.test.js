@@ -2,7 +2,7 @@ import { focusManager } from '@tanstack/react-query';
 import { cleanupAsync, screen, waitFor } from '@testing-library/react-native';
 import { createFakePush } from '../../dev/fakePush';
 import { getBody } from '../../server/testing/apiClient';
-import { createCompany } from '../../server/testing/factories/company';
+import { createCompany, createOrg } from '../../server/testing/factories/company';
 import { sendTap } from '../../server/testing/factories/punches';
 import { createPublishedShift } from '../../server/testing/factories/shifts';
 import { waitUntil } from '../../server/testing/waitUntil';
@@ -65,6 +65,23 @@ describe('online', () => {
 
     expect(await screen.findByText('Hello, Eve')).toBeOnTheScreen();
     expect(await waitForPunch(employee, 'open')).toMatchObject({ note: 'Covering dock 4' });
+  });
+
+  it('punches as the new member after a switch of organization that it did not see', async () => {
+    const { employee } = await createCompany(server);
+    const { admin } = await createOrg(server, { name: 'Bolt' });
+    const { id } = await getBody(
+      admin.post('/members', { email: employee.email, fullName: 'Eve' }),
+    );
+    const { adapters } = await launchAppAs(server, employee);
+    const setItem = jest.spyOn(adapters.queueStorage, 'setItem');
+
+    await employee.post('/auth/membership', { memberId: id });
+    await screen.findByText('Monday 1 June · Bolt');
+    await pressButton('Punch in');
+
+    await waitForPunch(employee, 'open');
+    expect(JSON.parse(setItem.mock.lastCall[1]).memberId).toBe(id);
   });
 
   it('says so when the tap cannot be stored', async () => {

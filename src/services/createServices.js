@@ -9,7 +9,7 @@ import { createCachePersistence, createQueryClient } from './queryCache';
 import { connectSocket } from './realtime';
 import { createSession } from './session';
 import { createShiftReminders } from './shiftReminders';
-import { createSnapshot } from './snapshot';
+import { ME_QUERY_KEY, createSnapshot } from './snapshot';
 import { combineStops, runWhileSignedIn } from './subscriptions';
 import { createTapRecorder } from './tapRecorder';
 
@@ -70,6 +70,16 @@ export async function runHeadlessSync(adapters) {
   services.queryClient.clear();
 }
 
+/** After a switch of organization whose reply was lost, the token acts as another member. */
+function adoptServerMember({ queryClient, session }) {
+  const { token, memberId } = session.store.getState();
+  const meState = queryClient.getQueryState(ME_QUERY_KEY);
+  // Data from the snapshot has no update time, and says nothing about the token.
+  if (memberId && meState?.dataUpdatedAt) {
+    session.save({ token, memberId: meState.data.member.id });
+  }
+}
+
 function startNotifications({ notificationAlerts, pushRegistration, shiftReminders }) {
   return combineStops([
     pushRegistration.start(),
@@ -80,7 +90,7 @@ function startNotifications({ notificationAlerts, pushRegistration, shiftReminde
 
 /** Starts the work that runs while the app is mounted, and returns the function that stops it. */
 export function startServices(services) {
-  const { adapters, cachePersistence, punchSync, pushRegistration, session } = services;
+  const { adapters, cachePersistence, punchSync, pushRegistration, session, snapshot } = services;
 
   const restoration = restoreServices(services);
   const appStateSubscription = AppState.addEventListener('change', appState => {
@@ -92,6 +102,7 @@ export function startServices(services) {
     adapters.subscribeToConnectivity(isOnline => onlineManager.setOnline(isOnline)),
     adapters.subscribeToBackgroundFetch(() => restoration.then(() => syncInBackground(services))),
     cachePersistence.start(),
+    snapshot.subscribe(() => adoptServerMember(services)),
     punchSync.start(),
     pushRegistration.subscribeToPresses(),
     runWhileSignedIn(session, token => connectSocket(services, token)),

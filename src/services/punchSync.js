@@ -13,11 +13,11 @@ const REFUSAL_STATUSES = [400, 409];
 /** Sends the signed-in member's queued taps, one at a time and in order. */
 export function createPunchSync({ adapters, api, punchQueue, queryClient, session, snapshot }) {
   /** Returns `{ punch }`, `{ refusal }`, or null when the server has not decided on the tap. */
-  async function postTap({ clientId, kind, deviceTime, note }, token) {
+  async function postTap({ clientId, memberId, kind, deviceTime, note }, token) {
     const queuedMs = Math.max(0, adapters.clock.now() - new Date(deviceTime));
 
     try {
-      const body = { clientId, kind, deviceTime, note, queuedMs };
+      const body = { clientId, memberId, kind, deviceTime, note, queuedMs };
       return { punch: await api.post('/punches', body, { token }) };
     } catch (error) {
       if (!(error instanceof ApiError)) {

@@ -22,6 +22,10 @@ export function createSession(keystore, memberData) {
   }
 
   async function save({ token, memberId }) {
+    const current = store.getState();
+    if (token === current.token && memberId === current.memberId) {
+      return;
+    }
     await memberData.erase();
     await keystore.setItem(KEYSTORE_KEY, JSON.stringify({ token, memberId }));
     store.setState({ token, memberId });
