@@ -1,0 +1,52 @@
+import { convertToHours } from '../hours/dailyHours.js';
+import { getWeekday } from '../time.js';
+
+const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
+const EMPTY_SUM = { workedSeconds: 0, scheduledSeconds: 0 };
+
+function addSeconds(first, second) {
+  return {
+    workedSeconds: first.workedSeconds + second.workedSeconds,
+    scheduledSeconds: first.scheduledSeconds + second.scheduledSeconds,
+  };
+}
+
+/** A shift that has not ended would count as scheduled and not worked. */
+function isCountedDay({ shifts, leave }, now) {
+  return shifts.length > 0 && leave.length === 0 && shifts.every(shift => shift.end <= now);
+}
+
+/** Returns one member's `weekdaySums`, indexed by weekday, from results of `calculateDailyHours`. */
+export function calculateEfficiencyFigures({ days }, now) {
+  const weekdaySums = WEEKDAYS.map(() => EMPTY_SUM);
+  const countedDays = days.filter(day => isCountedDay(day, now));
+  for (const day of countedDays) {
+    const weekday = getWeekday(day.date);
+    weekdaySums[weekday] = addSeconds(weekdaySums[weekday], day);
+  }
+  return { weekdaySums };
+}
+
+function calculateEfficiency({ workedSeconds, scheduledSeconds }) {
+  return {
+    totalHours: convertToHours(workedSeconds),
+    scheduledHours: convertToHours(scheduledSeconds),
+    efficiencyPct: scheduledSeconds > 0 ? (100 * workedSeconds) / scheduledSeconds : null,
+  };
+}
+
+/** Returns `{ items, totals }` with one item for each weekday, starting at `weekStart`. */
+export function summarizeEfficiency(rows, { weekStart }) {
+  const weekdaySums = WEEKDAYS.map(weekday =>
+    rows.map(row => row.weekdaySums[weekday]).reduce(addSeconds, EMPTY_SUM),
+  );
+  const orderedWeekdays = WEEKDAYS.map(offset => (weekStart + offset) % WEEKDAYS.length);
+
+  return {
+    items: orderedWeekdays.map(weekday => ({
+      weekday,
+      ...calculateEfficiency(weekdaySums[weekday]),
+    })),
+    totals: calculateEfficiency(weekdaySums.reduce(addSeconds)),
+  };
+}
