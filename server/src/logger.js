@@ -1,10 +1,21 @@
-import { DrizzleQueryError } from 'drizzle-orm';
 import pino from 'pino';
+import { unwrapQueryError } from './db/queryErrors.js';
 
-/** Omits query parameters and row details, which can hold tokens, codes and pay. */
+// SQLSTATE class 22: the message quotes the value that PostgreSQL rejected.
+const DATA_EXCEPTION_CODE = /^22...$/;
+
+/** Omits query parameters, row details and rejected values, which can hold tokens, codes and pay. */
 function serializeError(error) {
-  const { name, code, message, stack } = error instanceof DrizzleQueryError ? error.cause : error;
-  return { name, code, message, stack, query: error.query };
+  const { name, code, message, stack } = unwrapQueryError(error);
+  const redactValue = text =>
+    DATA_EXCEPTION_CODE.test(code) ? text.replace(/".*"/s, '[redacted]') : text;
+  return {
+    name,
+    code,
+    message: redactValue(message),
+    stack: redactValue(stack),
+    query: error.query,
+  };
 }
 
 export function createLogger(level) {

@@ -2,11 +2,13 @@ import { fileURLToPath } from 'node:url';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import { runMigrations } from 'graphile-worker';
 import { createWorkerLogger } from '../jobs/workerLogger.js';
-import { createDatabase } from './connection.js';
+import { createDatabase, createPool } from './connection.js';
 
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../migrations', import.meta.url));
 
-export async function applyMigrations(pool, logger) {
+export async function applyMigrations(databaseUrl, logger) {
+  // Building an index, or waiting for another server to build it, can take minutes.
+  const pool = createPool(databaseUrl, logger, { queryTimeoutMs: 0 });
   const client = await pool.connect().catch(cause => {
     throw new Error(`Connecting to DATABASE_URL failed: ${cause.message || cause.code}`, { cause });
   });
@@ -17,7 +19,8 @@ export async function applyMigrations(pool, logger) {
     await migrate(createDatabase(client), { migrationsFolder: MIGRATIONS_DIRECTORY });
     await runMigrations({ pgPool: pool, logger: createWorkerLogger(logger) });
   } finally {
-    // Destroying the connection releases its advisory lock.
-    client.release(true);
+    client.release();
+    // Closing the connection releases its advisory lock.
+    await pool.end();
   }
 }

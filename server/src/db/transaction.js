@@ -1,3 +1,26 @@
+import { createDatabase } from './connection.js';
+import { isConnectionError } from './queryErrors.js';
+
+// A Drizzle instance caches column names, so each connection keeps its own.
+const databaseByClient = new WeakMap();
+
+/** Given a pool, Drizzle never releases a connection whose BEGIN failed, and reuses a stalled one. */
+async function runOnPooledConnection(pool, callback) {
+  const client = await pool.connect();
+  if (!databaseByClient.has(client)) {
+    databaseByClient.set(client, createDatabase(client));
+  }
+
+  try {
+    const result = await databaseByClient.get(client).transaction(callback);
+    client.release();
+    return result;
+  } catch (error) {
+    client.release(isConnectionError(error));
+    throw error;
+  }
+}
+
 /**
  * Runs `callback` with a context whose `db` is a transaction. A nested call joins the outer
  * transaction, so one service function can call another.
@@ -8,7 +31,9 @@ export async function runTransaction(context, callback) {
   }
 
   const commitCallbacks = [];
-  const result = await context.db.transaction(db => callback({ ...context, db, commitCallbacks }));
+  const result = await runOnPooledConnection(context.db.$client, db =>
+    callback({ ...context, db, commitCallbacks }),
+  );
   commitCallbacks.forEach(commitCallback => commitCallback());
   return result;
 }

@@ -1,6 +1,7 @@
 import { MAX_JSON_BYTES } from '@hourwell/domain/limits';
 import { listFieldIssues } from '@hourwell/domain/validation';
 import { ZodError } from 'zod';
+import { isConnectionError, unwrapQueryError } from '../db/queryErrors.js';
 import {
   ApiError,
   BadRequestError,
@@ -9,20 +10,6 @@ import {
   UnavailableError,
   createInvalidInputError,
 } from '../errors.js';
-
-// Socket errors, and the SQLSTATE codes for connection failure, shutdown and too many clients.
-const CONNECTION_ERROR_CODE = /^(E(CONN|HOST|NET|PIPE|TIMEDOUT|NOTFOUND|AI_AGAIN)|08|57P|53300)/;
-// node-postgres gives these errors no code.
-const CONNECTION_ERROR_MESSAGE = /Connection terminated|timeout exceeded when|not queryable/;
-
-function isConnectionError(error) {
-  const { code, message, syscall } = error.cause ?? error;
-  return (
-    syscall === 'connect' ||
-    CONNECTION_ERROR_CODE.test(code) ||
-    CONNECTION_ERROR_MESSAGE.test(message)
-  );
-}
 
 function convertToApiError(error) {
   if (error instanceof ApiError) {
@@ -51,7 +38,8 @@ function convertToApiError(error) {
 
 export function sendError(error, req, res, next) {
   if (res.headersSent) {
-    next(error);
+    // Express closes the connection and prints the error.
+    next(unwrapQueryError(error));
     return;
   }
 
