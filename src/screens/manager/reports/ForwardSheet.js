@@ -1,0 +1,44 @@
+import { formatReportRange } from '@hourwell/domain/reports/ranges';
+import { forwardSchema } from '@hourwell/domain/reports/schemas';
+import { useTranslation } from 'react-i18next';
+import { FormSheet } from '../../../components/form/FormSheet';
+import { FormTextInput } from '../../../components/form/FormTextInput';
+import { useApiForm } from '../../../hooks/useApiForm';
+import { useForwardReport, useReportRecipients } from '../../../queries/reports';
+import { showToast } from '../../../utils/toast';
+import { RecipientsField } from './RecipientsField';
+
+export function ForwardSheet({ type, range, onClose }) {
+  const { t } = useTranslation();
+  const recipientsQuery = useReportRecipients();
+  // A selected recipient can leave the list while the sheet is open.
+  const isListed = id => recipientsQuery.data.items.some(recipient => recipient.id === id);
+
+  const form = useApiForm({
+    schema: forwardSchema,
+    defaultValues: { recipientIds: [], note: '' },
+    buildInput: ({ recipientIds, note }) => ({
+      ...range,
+      recipientIds: recipientIds.filter(isListed),
+      note,
+    }),
+    mutation: useForwardReport(type),
+    onSuccess() {
+      showToast(t('reports.forwarded'));
+      onClose();
+    },
+  });
+
+  return (
+    <FormSheet
+      form={form}
+      title={t('reports.forwardTitle')}
+      subtitle={`${t(`reports.types.${type}.title`)}\n${formatReportRange(range)}`}
+      submitLabel={t('reports.send')}
+      onClose={onClose}
+    >
+      <RecipientsField form={form} query={recipientsQuery} />
+      <FormTextInput form={form} name="note" label={t('reports.note')} multiline />
+    </FormSheet>
+  );
+}
