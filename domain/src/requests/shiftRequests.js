@@ -38,9 +38,13 @@ export function findStaleCode(request, shiftById, now) {
   return codes.find(Boolean) ?? null;
 }
 
-/** Such a swap has not reached its approver, so the state 'denied' means that it was declined. */
+/** Such a swap has not reached its approver. */
 export function isUnacceptedSwap({ kind, acceptedAt }) {
   return kind === 'swap' && !acceptedAt;
+}
+
+export function isDeclinedSwap(request) {
+  return isUnacceptedSwap(request) && request.state === 'denied';
 }
 
 /** Returns the `{ id, memberId }` changes that give each shift of a swap to the other member. */

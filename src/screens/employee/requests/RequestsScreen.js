@@ -1,7 +1,5 @@
-import { addDaysToDate } from '@hourwell/domain/time';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { ActionButton } from '../../../components/ActionButton';
 import { FilterTabs } from '../../../components/FilterTabs';
 import { QueryList } from '../../../components/QueryList';
 import { TimeZoneNote } from '../../../components/TimeZoneNote';
@@ -9,6 +7,7 @@ import { usePunchConflicts } from '../../../queries/punches';
 import { useRequests } from '../../../queries/requests';
 import { useViewer } from '../../../queries/viewer';
 import { ConflictListItem } from './ConflictListItem';
+import { NewRequestButton } from './NewRequestButton';
 import { RequestListItem } from './RequestListItem';
 
 /** The param `tab: 'conflicts'` selects the conflicts. The tabs appear once the member has one. */
@@ -55,34 +54,19 @@ export function RequestsScreen({ navigation, route }) {
 function RequestList({ memberId, header }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const yesterday = addDaysToDate(useViewer().today, -1);
 
   return (
     <QueryList
       query={useRequests({ memberId })}
       header={header}
-      empty={{
-        icon: 'repeat',
-        title: t('requests.none'),
-        text: t('requests.noneHint'),
-        action: {
-          label: t('requests.openTimesheet'),
-          onPress: () => navigation.navigate('Timesheet'),
-        },
-      }}
+      empty={{ icon: 'repeat', title: t('requests.none'), text: t('requests.noneHint') }}
       renderItem={({ item }) => (
         <RequestListItem
           request={item}
           onPress={() => navigation.navigate('RequestDetail', { id: item.id })}
         />
       )}
-      footer={
-        <ActionButton
-          icon="plus"
-          label={t('requests.addMissingPunch')}
-          onPress={() => navigation.navigate('PunchCorrection', { date: yesterday })}
-        />
-      }
+      footer={<NewRequestButton />}
     />
   );
 }

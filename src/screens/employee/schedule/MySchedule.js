@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Page } from '../../../components/Page';
@@ -8,12 +9,14 @@ import { WeekStepper } from '../../../components/WeekStepper';
 import { useWeekSchedule } from '../../../queries/shifts';
 import { useViewer } from '../../../queries/viewer';
 import { spacing } from '../../../theme/tokens';
+import { OwnShiftSheet } from './OwnShiftSheet';
 import { WeekAgenda } from './WeekAgenda';
 import { WeekGridHeader, WeekGridRow } from './WeekGrid';
 
 export function MySchedule({ week, date, onDateChange }) {
   const { t } = useTranslation();
   const scheduleQuery = useWeekSchedule(week.key, { memberId: useViewer().member.id });
+  const [selectedShift, setSelectedShift] = useState(null);
 
   return (
     <Page isWide>
@@ -23,13 +26,20 @@ export function MySchedule({ week, date, onDateChange }) {
           <>
             <Panel style={styles.grid}>
               <WeekGridHeader week={week} />
-              <WeekGridRow week={week} memberWeek={memberWeek} />
+              <WeekGridRow week={week} memberWeek={memberWeek} onShiftPress={setSelectedShift} />
             </Panel>
             <TimeZoneNote />
-            <WeekAgenda memberWeek={memberWeek} emptyHint={t('schedule.noShiftsHint')} />
+            <WeekAgenda
+              memberWeek={memberWeek}
+              emptyHint={t('schedule.noShiftsHint')}
+              onShiftPress={setSelectedShift}
+            />
           </>
         )}
       </QueryView>
+      {selectedShift ? (
+        <OwnShiftSheet shift={selectedShift} onClose={() => setSelectedShift(null)} />
+      ) : null}
     </Page>
   );
 }

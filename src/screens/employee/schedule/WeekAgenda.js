@@ -9,7 +9,7 @@ import { StatusLabel } from '../../../components/StatusLabel';
 import { useScheduleText } from './useScheduleText';
 
 /** Lists one member's shifts, which add up to their scheduled hours, and then their leave. */
-export function WeekAgenda({ memberWeek, emptyHint }) {
+export function WeekAgenda({ memberWeek, emptyHint, onShiftPress }) {
   const { t } = useTranslation();
   const { describeLeave } = useScheduleText();
   const { shifts, leaveDates, scheduledHours } = memberWeek;
@@ -22,7 +22,11 @@ export function WeekAgenda({ memberWeek, emptyHint }) {
           note={t('schedule.hoursNote')}
         >
           {shifts.map(shift => (
-            <ShiftListItem key={shift.id} shift={shift} />
+            <ShiftListItem
+              key={shift.id}
+              shift={shift}
+              onPress={onShiftPress && (() => onShiftPress(shift))}
+            />
           ))}
         </ListSection>
       ) : (
@@ -44,13 +48,13 @@ export function WeekAgenda({ memberWeek, emptyHint }) {
   );
 }
 
-function ShiftListItem({ shift }) {
+function ShiftListItem({ shift, onPress }) {
   const { t } = useTranslation();
   const { formatShiftTimes, describeShift } = useScheduleText();
   const description = describeShift(shift);
 
   return (
-    <ListItem title={formatDate(shift.date)} value={formatHours(shift.hours)}>
+    <ListItem title={formatDate(shift.date)} value={formatHours(shift.hours)} onPress={onPress}>
       <AppText>{formatShiftTimes(shift)}</AppText>
       {description ? <AppText variant="detail">{description}</AppText> : null}
       {shift.state === 'draft' ? <StatusLabel label={t('schedule.draft')} /> : null}

@@ -1,29 +1,28 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../../components/ActionButton';
-import { FilterTabs } from '../../../components/FilterTabs';
 import { QueryList } from '../../../components/QueryList';
-import { useApprovalCounts, useApprovals } from '../../../queries/approvals';
+import { TimeZoneNote } from '../../../components/TimeZoneNote';
+import { useApprovals } from '../../../queries/approvals';
+import { RequestDecisionSheet } from '../../employee/requests/RequestDecisionSheet';
+import { RequestListItem } from '../../employee/requests/RequestListItem';
+import { ApprovalFilters } from './ApprovalFilters';
 import { LeaveApprovalItem } from './LeaveApprovalItem';
 import { LeaveDecisionSheet } from './LeaveDecisionSheet';
 
 export function ApprovalsScreen({ navigation }) {
   const { t } = useTranslation();
-  const [view, setView] = useState('pending');
+  const [filters, setFilters] = useState({ view: 'pending' });
   const [selectedRequest, setSelectedRequest] = useState(null);
-  const approvalsQuery = useApprovals({ view });
-  const counts = useApprovalCounts().data;
-
-  const tabs = [
-    { value: 'pending', label: t('approvals.pending.tab'), count: counts?.total },
-    { value: 'history', label: t('approvals.history.tab') },
-  ];
+  const approvalsQuery = useApprovals(filters);
+  const Sheet = selectedRequest?.kind === 'leave' ? LeaveDecisionSheet : RequestDecisionSheet;
 
   function openRequest(request) {
     if (request.state === 'pending') {
       setSelectedRequest(request);
     } else {
-      navigation.navigate('LeaveRequest', { id: request.id });
+      const routeName = request.kind === 'leave' ? 'LeaveRequest' : 'RequestDetail';
+      navigation.navigate(routeName, { id: request.id });
     }
   }
 
@@ -31,15 +30,26 @@ export function ApprovalsScreen({ navigation }) {
     <>
       <QueryList
         query={approvalsQuery}
-        header={<FilterTabs options={tabs} value={view} onChange={setView} />}
+        header={
+          <>
+            <ApprovalFilters filters={filters} onChange={setFilters} />
+            <TimeZoneNote />
+          </>
+        }
         empty={{
           icon: 'check-circle',
-          title: t(`approvals.${view}.empty`),
-          text: t(`approvals.${view}.emptyHint`),
+          title: t(`approvals.${filters.view}.empty`),
+          text: t(
+            filters.category ? 'approvals.filterHint' : `approvals.${filters.view}.emptyHint`,
+          ),
         }}
-        renderItem={({ item }) => (
-          <LeaveApprovalItem request={item} onPress={() => openRequest(item)} />
-        )}
+        renderItem={({ item }) =>
+          item.kind === 'leave' ? (
+            <LeaveApprovalItem request={item} onPress={() => openRequest(item)} />
+          ) : (
+            <RequestListItem request={item} isForApprover onPress={() => openRequest(item)} />
+          )
+        }
         footer={
           <ActionButton
             variant="secondary"
@@ -50,7 +60,7 @@ export function ApprovalsScreen({ navigation }) {
         }
       />
       {selectedRequest ? (
-        <LeaveDecisionSheet request={selectedRequest} onClose={() => setSelectedRequest(null)} />
+        <Sheet request={selectedRequest} onClose={() => setSelectedRequest(null)} />
       ) : null}
     </>
   );

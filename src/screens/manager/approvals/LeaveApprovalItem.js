@@ -1,25 +1,22 @@
-import { formatDays } from '@hourwell/domain/format';
-import { AppText } from '../../../components/AppText';
-import { InitialsAvatar } from '../../../components/InitialsAvatar';
-import { ListItem } from '../../../components/ListItem';
-import { RequestStateLabel } from '../../../components/RequestStateLabel';
+import { useTranslation } from 'react-i18next';
+import { DetailLines } from '../../../components/DetailLines';
 import { useLeaveDatesFormatter } from '../../employee/leaveRequests/useLeaveDatesFormatter';
+import { ApprovalListItem } from './ApprovalListItem';
 
 export function LeaveApprovalItem({ request, onPress }) {
+  const { t } = useTranslation();
   const formatLeaveDates = useLeaveDatesFormatter();
-  const { fullName, leaveTypeName, days, state } = request;
-  const isPending = state === 'pending';
+  const { leaveTypeName, days } = request;
 
   return (
-    <ListItem
-      title={fullName}
-      description={formatLeaveDates(request)}
-      left={<InitialsAvatar name={fullName} />}
-      right={isPending ? null : <RequestStateLabel state={state} />}
-      hasChevron={isPending}
+    <ApprovalListItem
+      request={request}
+      summary={t('approvals.leaveSummary', { leaveTypeName, days })}
       onPress={onPress}
     >
-      <AppText variant="caption">{`${leaveTypeName} · ${formatDays(days)}`}</AppText>
-    </ListItem>
+      <DetailLines
+        lines={[{ label: t('approvals.leaveDates'), text: formatLeaveDates(request) }]}
+      />
+    </ApprovalListItem>
   );
 }

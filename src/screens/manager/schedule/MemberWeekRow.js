@@ -8,10 +8,7 @@ import { colors, sizes, spacing } from '../../../theme/tokens';
 import { WeekGridRow } from '../../employee/schedule/WeekGrid';
 import { RowLayout } from './RowLayout';
 
-/** A row that the viewer cannot edit calls `onOpen` from its shifts too. */
-export function MemberWeekRow({ week, memberWeek, onOpen, onAdd, onEdit }) {
-  const { isEditable } = memberWeek;
-
+export function MemberWeekRow({ week, memberWeek, onOpen, onAdd, onShiftPress }) {
   return (
     <RowLayout
       style={styles.row}
@@ -20,9 +17,9 @@ export function MemberWeekRow({ week, memberWeek, onOpen, onAdd, onEdit }) {
       <WeekGridRow
         week={week}
         memberWeek={memberWeek}
-        onShiftPress={isEditable ? onEdit : onOpen}
+        onShiftPress={onShiftPress}
         onLeavePress={onOpen}
-        onAdd={isEditable ? onAdd : undefined}
+        onAdd={memberWeek.isEditable ? onAdd : undefined}
       />
     </RowLayout>
   );

@@ -1,9 +1,6 @@
 import { shiftCreationSchema } from '@hourwell/domain/shifts/schemas';
-import { getShiftInstants, isOvernightShift } from '@hourwell/domain/shifts/times';
-import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FieldRow } from '../../../components/form/FieldRow';
-import { FormDateTimeInput } from '../../../components/form/FormDateTimeInput';
 import { FormMemberSelect } from '../../../components/form/FormMemberSelect';
 import { FormNumberInput } from '../../../components/form/FormNumberInput';
 import { FormSheet } from '../../../components/form/FormSheet';
@@ -12,16 +9,10 @@ import { TimeZoneNote } from '../../../components/TimeZoneNote';
 import { useApiForm } from '../../../hooks/useApiForm';
 import { useViewer } from '../../../queries/viewer';
 import { showToast } from '../../../utils/toast';
+import { ShiftTimeFields, buildTimesInput } from '../../employee/schedule/ShiftTimeFields';
 
-// The HH:mm fields are named `start` and `end`, so that the API's issues appear beside them.
-function buildShiftInput({ date, start, end, breakMin, ...fields }, timezone) {
-  const instants = getShiftInstants({ date, startTime: start, endTime: end }, timezone);
-  return {
-    ...fields,
-    start: instants.start.toISOString(),
-    end: instants.end.toISOString(),
-    breakMin: breakMin ?? 0,
-  };
+function buildShiftInput({ memberId, breakMin, label, ...timeValues }, timezone) {
+  return { memberId, label, breakMin: breakMin ?? 0, ...buildTimesInput(timeValues, timezone) };
 }
 
 /** `shift` holds the initial values. `onSaved` receives the date of the saved shift. */
@@ -39,7 +30,6 @@ export function ShiftFormSheet({ shift, fullName, mutation, onSaved, ...sheetPro
       onSaved(values.date);
     },
   });
-  const [startTime, endTime] = useWatch({ control: form.control, name: ['start', 'end'] });
 
   return (
     <FormSheet form={form} submitLabel={t('schedule.saveShift')} {...sheetProps}>
@@ -50,17 +40,7 @@ export function ShiftFormSheet({ shift, fullName, mutation, onSaved, ...sheetPro
         group="managed"
         initialName={fullName}
       />
-      <FormDateTimeInput form={form} name="date" label={t('schedule.date')} />
-      <FieldRow>
-        <FormDateTimeInput form={form} name="start" mode="time" label={t('schedule.start')} />
-        <FormDateTimeInput
-          form={form}
-          name="end"
-          mode="time"
-          label={t('schedule.end')}
-          hint={isOvernightShift({ startTime, endTime }) ? t('schedule.overnight') : undefined}
-        />
-      </FieldRow>
+      <ShiftTimeFields form={form} />
       <FieldRow>
         <FormNumberInput
           form={form}

@@ -5,6 +5,8 @@ import { IconAction } from '../../../components/IconAction';
 import { QueryList } from '../../../components/QueryList';
 import { TimeZoneNote } from '../../../components/TimeZoneNote';
 import { useWeekSchedule } from '../../../queries/shifts';
+import { useViewer } from '../../../queries/viewer';
+import { OwnShiftSheet } from '../../employee/schedule/OwnShiftSheet';
 import { AddShiftSheet } from './AddShiftSheet';
 import { EditShiftSheet } from './EditShiftSheet';
 import { MemberWeekRow } from './MemberWeekRow';
@@ -12,9 +14,17 @@ import { MemberWeekSheet } from './MemberWeekSheet';
 import { ScheduleToolbar } from './ScheduleToolbar';
 import { WeekActions } from './WeekActions';
 
+function getShiftSheetKind({ isEditable, memberId }, viewerId) {
+  if (isEditable) {
+    return 'edit';
+  }
+  return memberId === viewerId ? 'request' : 'member';
+}
+
 export function TeamSchedule({ week, date, onDateChange }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const viewerId = useViewer().member.id;
   const [team, setTeam] = useState(null);
   const [search, setSearch] = useState('');
   const [sheet, setSheet] = useState(null);
@@ -52,7 +62,9 @@ export function TeamSchedule({ week, date, onDateChange }) {
             memberWeek={memberWeek}
             onOpen={() => setSheet({ kind: 'member', memberWeek })}
             onAdd={shiftDate => setSheet({ kind: 'add', memberWeek, date: shiftDate })}
-            onEdit={shift => setSheet({ kind: 'edit', memberWeek, shift })}
+            onShiftPress={shift =>
+              setSheet({ kind: getShiftSheetKind(memberWeek, viewerId), memberWeek, shift })
+            }
           />
         )}
         empty={{ icon: 'search', title: t('common.noMatches'), text: t('schedule.noMembersHint') }}
@@ -74,7 +86,7 @@ export function TeamSchedule({ week, date, onDateChange }) {
   );
 }
 
-/** `sheet` is `{ kind, date, memberWeek?, shift? }`, and `kind` is 'member', 'add' or 'edit'. */
+/** `sheet` is `{ kind, date, memberWeek?, shift? }`, and `kind` is 'member', 'request', 'add' or 'edit'. */
 function ScheduleSheet({ sheet, week, onChange, onDateChange }) {
   const { kind, date, memberWeek, shift } = sheet;
   const onClose = () => onChange(null);
@@ -87,6 +99,9 @@ function ScheduleSheet({ sheet, week, onChange, onDateChange }) {
   if (kind === 'member') {
     const onAdd = () => onChange({ kind: 'add', memberWeek });
     return <MemberWeekSheet week={week} memberWeek={memberWeek} onAdd={onAdd} onClose={onClose} />;
+  }
+  if (kind === 'request') {
+    return <OwnShiftSheet shift={shift} onClose={onClose} />;
   }
   const formProps = { onSaved: showSavedShift, onClose };
   return kind === 'add' ? (

@@ -1,0 +1,36 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActionButton } from '../../../components/ActionButton';
+import { ButtonRow } from '../../../components/ButtonRow';
+import { useDeclineSwap } from '../../../queries/requests';
+import { EndRequestButton } from './EndRequestButton';
+import { SwapAcceptanceSheet } from './SwapAcceptanceSheet';
+
+export function SwapAnswerActions({ request }) {
+  const { t } = useTranslation();
+  const declineSwap = useDeclineSwap(request.id);
+  const [isAccepting, setIsAccepting] = useState(false);
+
+  return (
+    <>
+      <ButtonRow>
+        <EndRequestButton
+          label={t('requests.swap.decline')}
+          confirmation={{
+            title: t('requests.swap.declineTitle'),
+            text: t('requests.swap.declineText', { name: request.fullName }),
+            confirmLabel: t('requests.swap.confirmDecline'),
+          }}
+          successText={t('requests.swap.declined')}
+          mutation={declineSwap}
+        />
+        {request.staleCode ? null : (
+          <ActionButton label={t('requests.swap.accept')} onPress={() => setIsAccepting(true)} />
+        )}
+      </ButtonRow>
+      {isAccepting ? (
+        <SwapAcceptanceSheet request={request} onClose={() => setIsAccepting(false)} />
+      ) : null}
+    </>
+  );
+}
