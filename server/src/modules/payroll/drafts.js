@@ -34,18 +34,9 @@ function buildPayeeFilter({ db, org }, period) {
 }
 
 function buildDraftRow({ org }, period, { member, days }, row) {
-  const { fullName, email, jobTitle, bankRefMasked } = member;
-  const { start, end, state } = period;
+  const { jobTitle, bankRefMasked } = member;
   const figures = calculatePayslip({ member, org, period, days, entries: row });
-  return {
-    ...row,
-    fullName,
-    email,
-    start,
-    end,
-    state,
-    statement: { jobTitle, bankRefMasked, ...figures },
-  };
+  return { ...row, statement: { jobTitle, bankRefMasked, ...figures } };
 }
 
 function listRowWarnings({ org }, period, { member, days }, { statement }) {

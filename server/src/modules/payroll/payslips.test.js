@@ -267,16 +267,16 @@ describe('exports', () => {
   it('prints the factors of each amount, and how the bonus is paid', async () => {
     const { payslip } = await createFinalizedFixture(server);
 
-    const lines = [...listEarningLines(payslip), ...listNetLines(payslip)];
+    const lines = [...listEarningLines(payslip, 'USD'), ...listNetLines(payslip, 'USD')];
 
     assert.deepEqual(
       lines.map(({ label, detail = label, amount }) => [detail, amount]),
       [
-        ['40:00:00 h × 20.00', 800],
-        ['2:00:00 h × 20.00 × 1.5', 60],
+        ['40:00:00 h × $20.00', 800],
+        ['2:00:00 h × $20.00 × 1.5', 60],
         ['Gross pay', 860],
-        ['10 % of 860.00', -86],
-        ['1 % of 860.00', -8.6],
+        ['10 % of $860.00', -86],
+        ['1 % of $860.00', -8.6],
         ['Paid by direct deposit', 50],
         ['Net pay', 815.4],
       ],

@@ -1,11 +1,12 @@
 import { buffer } from 'node:stream/consumers';
 import { fileURLToPath } from 'node:url';
+import { formatMoney } from '@hourwell/domain/format';
 import { getPayslipFileName } from '@hourwell/domain/payroll/fileNames';
 import { formatPeriod } from '@hourwell/domain/payroll/periods';
 import PDFDocument from 'pdfkit';
 import { ConflictError } from '../../errors.js';
 import { getPayslip } from './payslips.js';
-import { formatAmount, listEarningLines, listNetLines } from './pdfLines.js';
+import { listEarningLines, listNetLines } from './pdfLines.js';
 
 // pdfkit's built-in fonts lack most letters outside English.
 const REGULAR_FONT = fileURLToPath(import.meta.resolve('dejavu-fonts-ttf/ttf/DejaVuSans.ttf'));
@@ -22,8 +23,7 @@ const CELL_STYLE = { border: [0, 0, 0.5, 0], borderColor: COLORS.line, padding: 
 const COLUMN_WIDTHS = [150, '*', 130];
 
 const DISCLAIMER =
-  'This payslip is a statement only. It is not a payment; money moves outside Hourwell. ' +
-  'Hours are shown as hours:minutes:seconds.';
+  'This is a statement only. Money moves outside Hourwell. Times are hours:minutes:seconds.';
 
 function drawHeader(document, org, payslip) {
   const { fullName, jobTitle, bankRefMasked } = payslip;
@@ -44,9 +44,9 @@ function buildRow([label, detail, amount], cellStyle) {
   ];
 }
 
-function buildLineRow({ label, detail = '', amount, isTotal }) {
+function buildLineRow({ label, detail = '', amount, isTotal }, currency) {
   // pdfkit cuts off a cell that is taller than a page, which line breaks in a reason could cause.
-  return buildRow([label, detail.replace(/\s+/g, ' '), formatAmount(amount)], {
+  return buildRow([label, detail.replace(/\s+/g, ' '), formatMoney(amount, currency)], {
     font: { src: isTotal ? BOLD_FONT : REGULAR_FONT },
     textColor: COLORS.text,
     backgroundColor: isTotal ? COLORS.fill : undefined,
@@ -58,13 +58,18 @@ function drawTable(document, { title, currency, lines }) {
   document.font(REGULAR_FONT, 10).table({
     columnStyles: COLUMN_WIDTHS,
     defaultStyle: CELL_STYLE,
-    data: [buildRow([title, '', currency], headerStyle), ...lines.map(buildLineRow)],
+    data: [
+      buildRow([title, '', currency], headerStyle),
+      ...lines.map(line => buildLineRow(line, currency)),
+    ],
   });
   document.moveDown(2);
 }
 
 function renderPayslip(org, payslip) {
   const { currency } = org;
+  const earningLines = listEarningLines(payslip, currency);
+  const netLines = listNetLines(payslip, currency);
   const document = new PDFDocument({
     size: 'A4',
     margin: 48,
@@ -74,8 +79,8 @@ function renderPayslip(org, payslip) {
   });
 
   drawHeader(document, org, payslip);
-  drawTable(document, { title: 'Earnings', currency, lines: listEarningLines(payslip) });
-  drawTable(document, { title: 'Deductions and bonus', currency, lines: listNetLines(payslip) });
+  drawTable(document, { title: 'Earnings', currency, lines: earningLines });
+  drawTable(document, { title: 'Deductions and bonus', currency, lines: netLines });
   document.font(REGULAR_FONT, 8).fillColor(COLORS.muted).text(DISCLAIMER, { lineGap: 2 });
   document.end();
   return buffer(document);

@@ -1,18 +1,12 @@
 // A line is `{ label, detail?, amount, isTotal? }`.
-import { formatDuration } from '@hourwell/domain/format';
+import { formatDuration, formatMoney } from '@hourwell/domain/format';
 import { negateMoney } from '@hourwell/domain/payroll/money';
 import { formatPeriodsPerYear } from '@hourwell/domain/payroll/periods';
 
-// The document names its currency once, because the font lacks some currency signs. An hourly rate
-// has up to 4 decimals.
-export const formatAmount = new Intl.NumberFormat('en', {
-  minimumFractionDigits: 2,
-  maximumFractionDigits: 4,
-}).format;
-
-function listHourlyLines(payslip) {
-  const { regularSeconds, overtimeSeconds, paidLeaveSeconds, hourlyRate } = payslip;
-  const describeTime = seconds => `${formatDuration(seconds)} h × ${formatAmount(hourlyRate)}`;
+function listHourlyLines(payslip, currency) {
+  const { regularSeconds, overtimeSeconds, paidLeaveSeconds } = payslip;
+  const rateText = formatMoney(payslip.hourlyRate, currency);
+  const describeTime = seconds => `${formatDuration(seconds)} h × ${rateText}`;
   return [
     { label: 'Regular hours', detail: describeTime(regularSeconds), amount: payslip.regularPay },
     overtimeSeconds > 0 && {
@@ -28,24 +22,26 @@ function listHourlyLines(payslip) {
   ].filter(Boolean);
 }
 
-function buildSalaryLine({ annualSalary, periodsPerYear, salaryPay }) {
-  const detail = `${formatAmount(annualSalary)} a year ÷ ${formatPeriodsPerYear(periodsPerYear)}`;
-  return { label: 'Salary', detail, amount: salaryPay };
+function listSalaryLines({ annualSalary, periodsPerYear, salaryPay }, currency) {
+  const salaryText = formatMoney(annualSalary, currency);
+  const detail = `${salaryText} a year ÷ ${formatPeriodsPerYear(periodsPerYear)}`;
+  return [{ label: 'Salary', detail, amount: salaryPay }];
 }
 
-export function listEarningLines(payslip) {
+export function listEarningLines(payslip, currency) {
   const { payType, grossAdjustment, adjustmentReason, gross } = payslip;
+  const listPayLines = payType === 'hourly' ? listHourlyLines : listSalaryLines;
   const adjustmentLine = { label: 'Adjustment', detail: adjustmentReason, amount: grossAdjustment };
   return [
-    ...(payType === 'hourly' ? listHourlyLines(payslip) : [buildSalaryLine(payslip)]),
+    ...listPayLines(payslip, currency),
     ...(grossAdjustment === 0 ? [] : [adjustmentLine]),
     { label: 'Gross pay', amount: gross, isTotal: true },
   ];
 }
 
-export function listNetLines(payslip) {
+export function listNetLines(payslip, currency) {
   const { gross, taxRatePct, disabilityRatePct, bonus, bonusDirectDeposit } = payslip;
-  const describeRate = ratePct => `${ratePct} % of ${formatAmount(gross)}`;
+  const describeRate = ratePct => `${ratePct} % of ${formatMoney(gross, currency)}`;
   const bonusDetail = bonusDirectDeposit ? 'Paid by direct deposit' : 'Not paid by direct deposit';
   return [
     { label: 'Tax', detail: describeRate(taxRatePct), amount: negateMoney(payslip.tax) },

@@ -3,6 +3,7 @@ import { matchAny } from '../../db/filters.js';
 import { selectPage } from '../../db/pagination.js';
 import { runTransaction } from '../../db/transaction.js';
 import { requireRecord } from '../../errors.js';
+import { memberSortKey } from '../members/lookup.js';
 import { members } from '../members/tables.js';
 import { lockPeriod } from './periods.js';
 import { payPeriods, payslips } from './tables.js';
@@ -45,31 +46,34 @@ export async function getPayslipRow(context, payslipId) {
   return requireRecord(row, 'Payslip', payslipId);
 }
 
-/** Returns a page of a finalized period's rows. `memberFilter` is a condition on `members`. */
-export function selectFinalizedPage(context, period, { memberFilter, page }) {
-  return selectPage(selectPayslipRows(context), {
-    where: and(
-      eq(members.orgId, context.org.id),
-      eq(payslips.periodId, period.id),
-      finalizedPayslipFilter,
-      memberFilter,
-    ),
-    sortKey: { fullName: members.fullName, memberId: members.id },
-    page,
-  });
-}
-
-function listMemberRows({ db, org }, period, memberIds) {
-  return db
-    .select()
-    .from(payslips)
+function listMemberRows(context, period, memberIds) {
+  return selectPayslipRows(context)
     .where(
       and(
-        eq(payslips.orgId, org.id),
+        eq(payslips.orgId, context.org.id),
         eq(payslips.periodId, period.id),
         matchAny(payslips.memberId, memberIds),
       ),
-    );
+    )
+    .orderBy(...Object.values(memberSortKey));
+}
+
+/** Returns a page of a finalized period's rows. `memberFilter` is a condition on `members`. */
+export async function selectFinalizedPage(context, period, { memberFilter, page }) {
+  const { db, org } = context;
+  // With a join instead, PostgreSQL sorts the whole period for each page.
+  const hasPayslip = db
+    .select({ isFinalized: finalizedPayslipFilter })
+    .from(payslips)
+    .where(and(eq(payslips.memberId, members.id), eq(payslips.periodId, period.id)));
+
+  const { items, nextCursor } = await selectPage(db.select(memberSortKey).from(members), {
+    where: and(eq(members.orgId, org.id), hasPayslip, memberFilter),
+    sortKey: memberSortKey,
+    page,
+  });
+  const memberIds = items.map(member => member.id);
+  return { items: await listMemberRows(context, period, memberIds), nextCursor };
 }
 
 /** A draft payslip gets its row, and so its stable id, when it is first calculated. */
