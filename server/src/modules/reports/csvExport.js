@@ -1,18 +1,9 @@
 import { roundDecimal } from '@hourwell/domain/decimal';
 import { MAX_PAGE_SIZE } from '@hourwell/domain/limits';
 import { getReportFileName } from '@hourwell/domain/reports/ranges';
+import { WEEKDAY_NAMES } from '@hourwell/domain/staffFiles/cells';
 import { calculateReport } from './calculation.js';
 import { getShare } from './shares.js';
-
-const WEEKDAY_NAMES = [
-  'Sunday',
-  'Monday',
-  'Tuesday',
-  'Wednesday',
-  'Thursday',
-  'Friday',
-  'Saturday',
-];
 
 const MEMBER_COLUMNS = {
   Name: item => item.fullName,
