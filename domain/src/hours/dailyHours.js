@@ -1,5 +1,10 @@
 import { groupBy, sumBy } from '../collections.js';
-import { LONG_SESSION_MS, getProposedTimes, hasTapFlag } from '../punches/flags.js';
+import {
+  LONG_SESSION_MS,
+  getAttendedTimes,
+  getProposedTimes,
+  hasTapFlag,
+} from '../punches/flags.js';
 import { SECONDS_PER_HOUR } from '../time.js';
 import { findIntervalAt, getUnixSecond, listOverlappingIntervals } from './intervals.js';
 import { calculateWorkedTime } from './workedTime.js';
@@ -16,10 +21,10 @@ function createShiftInterval(calendar, shift) {
 }
 
 function collectAttendedShifts(shiftIntervals, punches, now) {
-  const attendedIntervals = punches.flatMap(punch =>
+  const attendedIntervals = punches.map(getAttendedTimes).flatMap(times =>
     listOverlappingIntervals(shiftIntervals, {
-      startSecond: getUnixSecond(punch.inAt),
-      endSecond: getUnixSecond(getEffectiveOutAt(punch, now)),
+      startSecond: getUnixSecond(times.inAt),
+      endSecond: getUnixSecond(getEffectiveOutAt(times, now)),
     }),
   );
   return new Set(attendedIntervals.map(interval => interval.shift));

@@ -17,6 +17,16 @@ import {
   getInstant,
 } from './testing/fixtures.js';
 
+function buildOfflinePunch(inTime, outTime) {
+  return {
+    ...buildPunch(TUESDAY, '08:00', '08:00'),
+    deviceInAt: getInstant(MONDAY, inTime),
+    deviceOutAt: getInstant(MONDAY, outTime),
+    inFlag: 'late_sync',
+    outFlag: 'late_sync',
+  };
+}
+
 describe('overtime', () => {
   const buildTenHourPunch = date => buildPunch(date, '08:00', '18:00');
   const thirtyHours = [MONDAY, TUESDAY, WEDNESDAY].map(buildTenHourPunch);
@@ -48,15 +58,6 @@ describe('overtime', () => {
 });
 
 describe('hours awaiting approval', () => {
-  function buildOfflinePunch(inTime, outTime) {
-    return {
-      ...buildPunch(TUESDAY, '08:00', '08:00'),
-      deviceInAt: getInstant(MONDAY, inTime),
-      deviceOutAt: getInstant(MONDAY, outTime),
-      inFlag: 'late_sync',
-      outFlag: 'late_sync',
-    };
-  }
   const lateSyncedIn = { deviceInAt: getInstant(MONDAY, '09:00'), inFlag: 'late_sync' };
 
   const cases = [
@@ -98,6 +99,7 @@ describe('hours awaiting approval', () => {
 });
 
 describe('a shift', () => {
+  const offlinePunch = buildOfflinePunch('09:00', '17:00');
   const cases = [
     ['is missed when it ended with no punch', {}, true],
     [
@@ -110,6 +112,12 @@ describe('a shift', () => {
       { punches: [buildPunch('2026-05-29', '09:00')] },
       true,
     ],
+    [
+      'is missed when only a clock skew puts a punch in it',
+      { punches: [{ ...offlinePunch, inFlag: 'clock_skew', outFlag: 'clock_skew' }] },
+      true,
+    ],
+    ['is not missed with an unreviewed late sync', { punches: [offlinePunch] }, false],
     ['is not missed before it ends', { now: getInstant(MONDAY, '16:59') }, false],
     [
       'is not missed with a short punch',

@@ -28,6 +28,17 @@ export function getProposedTimes(punch) {
   };
 }
 
+/**
+ * Returns when the member was at work, as far as it is known before a review. The wait in the queue
+ * explains the device time of a late sync. Nothing explains that of a clock skew.
+ */
+export function getAttendedTimes(punch) {
+  return {
+    inAt: punch.inFlag === 'late_sync' ? punch.deviceInAt : punch.inAt,
+    outAt: punch.outFlag === 'late_sync' ? punch.deviceOutAt : punch.outAt,
+  };
+}
+
 export function hasTapFlag({ inFlag, outFlag }) {
   return Boolean(inFlag || outFlag);
 }

@@ -1,13 +1,13 @@
 import { HOUR_MS } from '../time.js';
+import { getAttendedTimes } from './flags.js';
 
 const MAX_OPEN_MS = 12 * HOUR_MS;
 const MAX_PAST_SHIFT_MS = 4 * HOUR_MS;
 
 const getEpochMs = instant => new Date(instant).getTime();
 
-/** The wait explains the device time of a late sync. Nothing explains that of a clock skew. */
-export function getWorkStart({ inAt, deviceInAt, inFlag }) {
-  return inFlag === 'late_sync' ? deviceInAt : inAt;
+export function getWorkStart(punch) {
+  return getAttendedTimes(punch).inAt;
 }
 
 /** Returns the shift that an open punch has overlapped most in its first 12 h, if any. */

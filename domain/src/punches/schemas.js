@@ -17,6 +17,8 @@ export const MAX_BULK_REVIEW_COUNT = 100;
 /** A tap is one press of the punch button. A punch is made of an 'in' tap and an 'out' tap. */
 export const tapSchema = z.object({
   clientId: nameSchema,
+  // Whose tap it is. It is only compared with the caller's id, and selects no member.
+  memberId: nameSchema.toLowerCase().optional(),
   kind: z.enum(TAP_KINDS),
   deviceTime: instantSchema,
   queuedMs: z.int().min(0).default(0),

@@ -35,6 +35,12 @@ export async function createOfflinePunch(server, member, inAt, outAt) {
   return getBody(sendDelayedTap(server, member, 'out', outAt));
 }
 
+/** Monday 1 June is worked offline from 09:00 to 17:00, and synced on Tuesday at 08:00. */
+export function createLateSync(server, member) {
+  server.clock.set('2026-06-02T08:00:00Z');
+  return createOfflinePunch(server, member, '2026-06-01T09:00:00Z', '2026-06-01T17:00:00Z');
+}
+
 export function reviewPunch(reviewer, punch, resolution = 'use_device_time') {
   return reviewer.post(`/punches/${punch.id}/review`, { resolution });
 }
@@ -58,8 +64,4 @@ export function getPunch(reader, punch) {
 
 export async function listReviewItems(reviewer) {
   return (await getBody(reviewer.get('/punch-reviews'))).items;
-}
-
-export async function listNotificationTitles(member) {
-  return (await getBody(member.get('/notifications'))).items.map(item => item.title);
 }

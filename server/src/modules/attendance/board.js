@@ -1,12 +1,14 @@
 import { calculateMinutesLate } from '@hourwell/domain/attendance/lateness';
 import { ATTENDANCE_STATUSES } from '@hourwell/domain/attendance/schemas';
 import { groupBy } from '@hourwell/domain/collections';
+import { getAttendedTimes } from '@hourwell/domain/punches/flags';
 import { and, count, eq, sql } from 'drizzle-orm';
 import { matchAny } from '../../db/filters.js';
 import { selectPage } from '../../db/pagination.js';
 import { listLeaveDates } from '../leaveRequests/lookup.js';
 import { members } from '../members/tables.js';
 import { getToday } from '../orgs/calendar.js';
+import { attendedInAt } from '../punches/attendedTimes.js';
 import { serializePunch } from '../punches/lookup.js';
 import { punches } from '../punches/tables.js';
 import { shifts } from '../shifts/tables.js';
@@ -55,7 +57,7 @@ async function listDayPunches(context, day) {
     .select()
     .from(punches)
     .where(sql`${punches.id} = any(array(${openIds} union all ${closedIds}))`)
-    .orderBy(punches.inAt, punches.id);
+    .orderBy(attendedInAt, punches.id);
   return rows.map(punch => serializePunch(context, punch));
 }
 
@@ -85,7 +87,8 @@ async function loadDayRecords(context, day) {
 }
 
 function buildBoardItem(row, records, now) {
-  const arrivedAt = records.status === 'late' ? now : records.punches[0]?.inAt;
+  const arrivedAt =
+    records.status === 'late' ? now : records.punches.map(getAttendedTimes)[0]?.inAt;
   return {
     ...row,
     ...records,

@@ -3,9 +3,11 @@
 import { LATE_THRESHOLD_MS } from '@hourwell/domain/attendance/lateness';
 import { DAY_MS, getInstantRange } from '@hourwell/domain/time';
 import { and, eq, gt, gte, inArray, lt, lte, or, sql } from 'drizzle-orm';
+import { unionAll } from 'drizzle-orm/pg-core';
 import { matchAny } from '../../db/filters.js';
 import { leaveDates, leaveRequests } from '../leaveRequests/tables.js';
 import { members } from '../members/tables.js';
+import { attendedInAt, attendedOutAt } from '../punches/attendedTimes.js';
 import { punches } from '../punches/tables.js';
 import { shifts } from '../shifts/tables.js';
 
@@ -53,7 +55,7 @@ export function buildOpenPunchFilter(context, day) {
     ? and(
         buildOwnerFilter(context, day, punches),
         eq(punches.status, 'open'),
-        lt(punches.inAt, day.end),
+        lt(attendedInAt, day.end),
       )
     : sql`false`;
 }
@@ -75,6 +77,33 @@ function selectShiftSpans(context, day) {
     .groupBy(shifts.memberId);
 }
 
+/** Selects the closed punches that start within a day of the date, at their attended times. */
+function selectNearbyPunches(context, day) {
+  const selectByStart = (startColumn, flagFilter) =>
+    context.db
+      .select({
+        id: punches.id,
+        memberId: punches.memberId,
+        inAt: attendedInAt.as('attended_in_at'),
+        outAt: attendedOutAt.as('attended_out_at'),
+      })
+      .from(punches)
+      .where(
+        and(
+          buildOwnerFilter(context, day, punches),
+          inArray(punches.status, ['closed', 'corrected']),
+          matchInterval(startColumn, day.previousStart, day.nextEnd),
+          flagFilter,
+        ),
+      );
+
+  // Each branch uses an index, which a condition on `attendedInAt` could not.
+  return unionAll(
+    selectByStart(punches.inAt, sql`${punches.inFlag} is distinct from 'late_sync'`),
+    selectByStart(punches.deviceInAt, eq(punches.inFlag, 'late_sync')),
+  );
+}
+
 /**
  * Selects the field `fieldName` of the date's closed punches: those that overlap its shifts, and
  * those that start on it after last night's shift.
@@ -82,17 +111,7 @@ function selectShiftSpans(context, day) {
 export function selectClosedPunches(context, day, fieldName) {
   const { db } = context;
   const spans = selectShiftSpans(context, day).as('spans');
-  const nearby = db
-    .select()
-    .from(punches)
-    .where(
-      and(
-        buildOwnerFilter(context, day, punches),
-        inArray(punches.status, ['closed', 'corrected']),
-        matchInterval(punches.inAt, day.previousStart, day.nextEnd),
-      ),
-    )
-    .as('nearby');
+  const nearby = selectNearbyPunches(context, day).as('nearby');
   const isOnDate = or(
     and(gt(nearby.outAt, spans.firstStart), lt(nearby.inAt, spans.lastEnd)),
     matchInterval(nearby.inAt, sql`coalesce(${spans.nightEnd}, ${day.start})`, day.end),

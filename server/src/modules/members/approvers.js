@@ -33,7 +33,7 @@ export async function findApprover({ db }, member) {
   return approver;
 }
 
-export function listOtherAdmins({ db, org }, member) {
+function listOtherAdmins({ db, org }, member) {
   return db
     .select(nameFields)
     .from(members)

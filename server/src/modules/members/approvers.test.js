@@ -10,8 +10,9 @@ import {
   grantDays,
   listLeaveNotifications,
 } from '../../../testing/factories/leaveRequests.js';
+import { createTeam } from '../../../testing/factories/members.js';
 import { startTestServer } from '../../../testing/testServer.js';
-import { members, teams } from './tables.js';
+import { members } from './tables.js';
 
 const server = await startTestServer();
 const { db } = server.context;
@@ -27,10 +28,7 @@ async function createTeamFixture() {
     fullName: 'Tia Team',
     role: 'manager',
   });
-  const [team] = await db
-    .insert(teams)
-    .values({ orgId: fixture.org.id, name: 'Warehouse', managerId: teamManager.id })
-    .returning();
+  const team = await createTeam(fixture.admin, { managerId: teamManager.id });
   await updateMember(fixture.employee, { teamId: team.id });
   return { ...fixture, team, teamManager };
 }

@@ -10,6 +10,15 @@ import {
   getAvailableDays,
 } from '../../../testing/factories/leave.js';
 import { getLeaveDetail } from '../../../testing/factories/leaveRequests.js';
+import { deactivateMember } from '../../../testing/factories/members.js';
+import { listNotificationTitles } from '../../../testing/factories/notifications.js';
+import { getPunch, requestCorrection, sendTap } from '../../../testing/factories/punches.js';
+import {
+  createShiftFixture,
+  decideRequest,
+  requestChange,
+  requestSwap,
+} from '../../../testing/factories/shiftRequests.js';
 import {
   buildShiftTimes,
   createPublishedShift,
@@ -22,7 +31,7 @@ import { waitUntil } from '../../../testing/waitUntil.js';
 const server = await startTestServer();
 
 function deactivateEmployee({ admin, employee }) {
-  return getBody(admin.post(`/members/${employee.id}/deactivate`));
+  return deactivateMember(admin, employee);
 }
 
 function reactivateEmployee({ admin, employee }) {
@@ -82,6 +91,52 @@ it('cancels future leave and keeps the leave already taken', async () => {
   assert.equal((await getLeaveDetail(fixture.admin, pastLeave)).state, 'approved');
   assert.equal((await getLeaveDetail(fixture.admin, futureLeave)).state, 'cancelled');
   assert.equal(await getAvailableDays(fixture), 8);
+});
+
+for (const [kind, submitRequest, memberName] of [
+  ['change', requestChange, 'employee'],
+  ['swap', requestSwap, 'employee'],
+  ['swap', requestSwap, 'colleague'],
+]) {
+  it(`cancels a pending ${kind} when its ${memberName} is deactivated`, async () => {
+    const fixture = await createShiftFixture(server);
+    const { id } = await getBody(submitRequest(fixture));
+
+    await deactivateMember(fixture.admin, fixture[memberName]);
+
+    assert.equal((await getBody(fixture.admin.get(`/requests/${id}`))).state, 'cancelled');
+  });
+}
+
+it('notifies the requester of a swap whose colleague is deactivated', async () => {
+  const fixture = await createShiftFixture(server);
+  await getBody(requestSwap(fixture));
+
+  await deactivateMember(fixture.admin, fixture.colleague);
+
+  assert.equal((await listNotificationTitles(fixture.employee))[0], 'Shift swap cancelled');
+});
+
+it('lets the manager approve a correction of a deactivated member', async () => {
+  const fixture = await createCompany(server);
+  const times = { inAt: '2026-05-29T09:00:00Z', outAt: '2026-05-29T17:00:00Z' };
+  const request = await getBody(requestCorrection(fixture.employee, times));
+
+  await deactivateEmployee(fixture);
+
+  assert.equal((await getBody(decideRequest(fixture.manager, request))).state, 'approved');
+});
+
+it('leaves the end of an open punch for the manager to enter', async () => {
+  const fixture = await createCompany(server);
+  const punch = await getBody(sendTap(fixture.employee, 'in'));
+
+  await deactivateEmployee(fixture);
+
+  assert.equal((await getPunch(fixture.manager, punch)).outAt, null);
+  assert.deepEqual(await listNotificationTitles(fixture.manager), [
+    'Close Eve Employee’s last punch',
+  ]);
 });
 
 it('accrues up to the deactivation and no further', async () => {

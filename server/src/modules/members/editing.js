@@ -3,6 +3,8 @@ import { ConflictError } from '../../errors.js';
 import { revokeMemberSessions } from '../auth/sessions.js';
 import { cancelFutureLeave } from '../leaveRequests/deactivation.js';
 import { getToday } from '../orgs/calendar.js';
+import { notifyOpenPunch } from '../punches/deactivation.js';
+import { cancelShiftRequests } from '../requests/deactivation.js';
 import { deleteFutureShifts } from '../shifts/editing.js';
 import { assertPermission } from './access.js';
 import { applyMemberChanges } from './changes.js';
@@ -36,6 +38,8 @@ export function deactivateMember(context, memberId) {
     const [updatedMember] = await applyMemberChanges(txContext, [{ member, fields }]);
     await deleteFutureShifts(txContext, updatedMember);
     await cancelFutureLeave(txContext, updatedMember);
+    await cancelShiftRequests(txContext, updatedMember);
+    await notifyOpenPunch(txContext, updatedMember);
     await revokeMemberSessions(txContext, memberId);
     return updatedMember;
   });

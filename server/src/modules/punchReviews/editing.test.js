@@ -2,11 +2,11 @@ import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import { getBody } from '../../../testing/apiClient.js';
 import { createCompany, createMember } from '../../../testing/factories/company.js';
+import { listNotificationTitles } from '../../../testing/factories/notifications.js';
 import {
   correctPunch,
   createPunch,
   getPunch,
-  listNotificationTitles,
   listReviewItems,
   requestCorrection,
   sendDelayedTap,
@@ -102,11 +102,18 @@ describe('conflicts', () => {
     assert.deepEqual([state, punchId, punch.outAt], ['resolved', punch.id, getInstant('18:00')]);
   });
 
-  it('dismisses a conflict once, and notifies the member', async () => {
-    const { employee, manager, dismissalPath } = await createConflictFixture();
+  it('dismisses a conflict once', async () => {
+    const { manager, dismissalPath } = await createConflictFixture();
 
     assert.equal((await manager.post(dismissalPath)).body.state, 'dismissed');
     assert.equal((await manager.post(dismissalPath)).body.error.code, 'already_reviewed');
+  });
+
+  it('notifies the member of a dismissal', async () => {
+    const { employee, manager, dismissalPath } = await createConflictFixture();
+
+    await getBody(manager.post(dismissalPath));
+
     assert.deepEqual(await listNotificationTitles(employee), ['Punch-out dismissed']);
   });
 

@@ -11,8 +11,8 @@ import { loadRequests } from '../requests/lookup.js';
 
 /** Approval replaces both times, so the correction repeats a start that still awaits a decision. */
 async function getRequestedInAt(context, punch) {
-  const pendingRequests = await loadRequests(context, buildPunchRequestFilter(punch));
-  return new Date(pendingRequests.at(-1)?.payload.inAt ?? getWorkStart(punch));
+  const [pendingRequest] = await loadRequests(context, buildPunchRequestFilter(punch));
+  return new Date(pendingRequest?.payload.inAt ?? getWorkStart(punch));
 }
 
 /** Closes the caller's punch at server time, and returns the correction that asks for `outAt`. */

@@ -1,3 +1,4 @@
+import { getDateInZone } from '@hourwell/domain/time';
 import { appendComment } from '../notifications/commentText.js';
 import { notifyMembers } from '../notifications/delivery.js';
 import { describeInstant, describePunchTimes } from '../punches/descriptions.js';
@@ -24,6 +25,21 @@ export function notifyPunchRevised(context, punch, { action, reason }) {
     title,
     body: appendComment(summary, reason),
     link: `/punches/${punch.id}`,
+  });
+}
+
+/** Sends one notification for `acceptedPunches`, which are of one member and oldest first. */
+export function notifyLateSyncsAccepted(context, acceptedPunches) {
+  const [firstPunch] = acceptedPunches;
+  if (acceptedPunches.length === 1) {
+    return notifyPunchRevised(context, firstPunch, { action: 'use_device_time' });
+  }
+
+  const timesText = acceptedPunches.map(punch => describePunchTimes(context, punch)).join('; ');
+  return notifyReviewedMember(context, firstPunch.memberId, {
+    title: `${acceptedPunches.length} punches accepted`,
+    body: `${context.actor.fullName} ${WORDING_BY_ACTION.use_device_time.phrase}: ${timesText}.`,
+    link: `/timesheet?date=${getDateInZone(firstPunch.inAt, context.org.timezone)}`,
   });
 }
 

@@ -1,28 +1,35 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
+import { SECOND_MS } from '@hourwell/domain/time';
 import { getBody } from '../../../testing/apiClient.js';
 import { createCompany, createMember, createOrg } from '../../../testing/factories/company.js';
+import { listNotificationTitles } from '../../../testing/factories/notifications.js';
 import {
+  createLateSync,
   createOfflinePunch,
-  createPunch,
   getPunch,
-  listNotificationTitles,
-  listReviewItems,
-  requestCorrection,
   reviewPunch,
   sendDelayedTap,
   sendTap,
 } from '../../../testing/factories/punches.js';
-import { createPublishedShift } from '../../../testing/factories/shifts.js';
 import { startTestServer } from '../../../testing/testServer.js';
-import { notifyLongSessions } from '../punches/tasks.js';
 
 const server = await startTestServer();
 
-/** Monday is worked offline, and synced on Tuesday morning. */
-function createLateSync(member) {
-  server.clock.set('2026-06-02T08:00:00Z');
-  return createOfflinePunch(server, member, '2026-06-01T09:00:00Z', '2026-06-01T17:00:00Z');
+/** The employee punches in online at 09:00. The other three taps all arrive at 18:00. */
+async function createSplitDayFixture() {
+  const company = await createCompany(server);
+  const { employee } = company;
+  await sendTap(employee, 'in');
+  server.clock.set('2026-06-01T18:00:00Z');
+  const morning = await getBody(sendDelayedTap(server, employee, 'out', '2026-06-01T12:00:00Z'));
+  const afternoon = await createOfflinePunch(
+    server,
+    employee,
+    '2026-06-01T13:00:00Z',
+    '2026-06-01T17:00:00Z',
+  );
+  return { ...company, morning, afternoon };
 }
 
 function acceptLateSyncs(reviewer, punches) {
@@ -39,7 +46,9 @@ describe('POST /punches/:id/review', () => {
     it(`clears the flags and notifies the member for ${resolution}`, async () => {
       const { employee, manager } = await createCompany(server);
 
-      const punch = await getBody(reviewPunch(manager, await createLateSync(employee), resolution));
+      const punch = await getBody(
+        reviewPunch(manager, await createLateSync(server, employee), resolution),
+      );
 
       assert.deepEqual([punch.inAt, punch.status, punch.flags], [expectedInAt, expectedStatus, []]);
       assert.deepEqual(await listNotificationTitles(employee), [expectedTitle]);
@@ -73,9 +82,34 @@ describe('POST /punches/:id/review', () => {
     assert.equal((await reviewPunch(manager, punch)).body.error.code, 'punch_in_future');
   });
 
+  it('accepts a punch that only the time of receipt of an earlier late sync covers', async () => {
+    const { manager, afternoon } = await createSplitDayFixture();
+
+    assert.equal((await reviewPunch(manager, afternoon)).status, 200);
+  });
+
+  it('accepts an open punch that was synced just after an earlier offline day', async () => {
+    const { employee, manager } = await createCompany(server);
+    await sendDelayedTap(server, employee, 'in', '2026-05-31T09:00:00Z');
+    server.clock.advance(SECOND_MS);
+    await sendDelayedTap(server, employee, 'out', '2026-05-31T17:00:00Z');
+    const punch = await getBody(sendDelayedTap(server, employee, 'in', '2026-06-01T07:00:00Z'));
+
+    assert.equal((await reviewPunch(manager, punch)).status, 200);
+  });
+
+  it('returns 409 for keeping a time of receipt that covers an accepted punch', async () => {
+    const { manager, morning, afternoon } = await createSplitDayFixture();
+    await getBody(reviewPunch(manager, afternoon));
+
+    const response = await reviewPunch(manager, morning, 'keep_server_time');
+
+    assert.equal(response.body.error.code, 'punch_overlap');
+  });
+
   it('applies one of two simultaneous reviews', async () => {
     const { employee, manager, admin } = await createCompany(server);
-    const punch = await createLateSync(employee);
+    const punch = await createLateSync(server, employee);
 
     const responses = await Promise.all([reviewPunch(manager, punch), reviewPunch(admin, punch)]);
 
@@ -95,7 +129,7 @@ describe('POST /punches/:id/review', () => {
     it(`returns ${expectedStatus} to ${callerName}, singly and in bulk`, async () => {
       const company = await createCompany(server);
       const caller = await createCaller(company);
-      const punch = await createLateSync(company.employee);
+      const punch = await createLateSync(server, company.employee);
 
       assert.equal((await reviewPunch(caller, punch)).status, expectedStatus);
       assert.equal((await acceptLateSyncs(caller, [punch])).status, expectedStatus);
@@ -104,7 +138,7 @@ describe('POST /punches/:id/review', () => {
 
   it('records a self-review by the only admin', async () => {
     const { admin } = await createOrg(server);
-    const punch = await getBody(reviewPunch(admin, await createLateSync(admin)));
+    const punch = await getBody(reviewPunch(admin, await createLateSync(server, admin)));
 
     assert.equal((await getPunch(admin, punch)).history[0].isSelfReviewed, true);
   });
@@ -113,31 +147,34 @@ describe('POST /punches/:id/review', () => {
     const { admin } = await createOrg(server);
     await createMember(server, admin, { role: 'admin' });
 
-    assert.equal((await reviewPunch(admin, await createLateSync(admin))).status, 403);
+    assert.equal((await reviewPunch(admin, await createLateSync(server, admin))).status, 403);
   });
 });
 
 describe('POST /punch-reviews/accept-late-syncs', () => {
-  it('accepts oldest first, so the recorded end of a punch does not block the next', async () => {
-    const { employee, manager } = await createCompany(server);
-    await sendTap(employee, 'in');
-    server.clock.set('2026-06-01T18:00:00Z');
-    const morning = await getBody(sendDelayedTap(server, employee, 'out', '2026-06-01T12:00:00Z'));
-    const afternoon = await createOfflinePunch(
-      server,
-      employee,
-      '2026-06-01T13:00:00Z',
-      '2026-06-01T17:00:00Z',
-    );
+  it('accepts punches that are given newest first', async () => {
+    const { manager, morning, afternoon } = await createSplitDayFixture();
 
     const result = await getBody(acceptLateSyncs(manager, [afternoon, morning]));
 
     assert.deepEqual(result, { acceptedCount: 2, skipped: [] });
   });
 
+  it('sends each member one notification', async () => {
+    const { admin, manager, employee, morning, afternoon } = await createSplitDayFixture();
+    const managerPunch = await createLateSync(server, manager);
+
+    await getBody(acceptLateSyncs(admin, [morning, managerPunch, afternoon]));
+
+    assert.deepEqual(await Promise.all([employee, manager].map(listNotificationTitles)), [
+      ['2 punches accepted'],
+      ['Punch accepted'],
+    ]);
+  });
+
   it('skips a punch with a clock skew', async () => {
     const { employee, manager } = await createCompany(server);
-    const lateSync = await createLateSync(employee);
+    const lateSync = await createLateSync(server, employee);
     const skewedPunch = await getBody(
       sendTap(employee, 'in', { deviceTime: '2026-06-02T07:00:00Z' }),
     );
@@ -148,135 +185,5 @@ describe('POST /punch-reviews/accept-late-syncs', () => {
       acceptedCount: 1,
       skipped: [{ punchId: skewedPunch.id, code: 'single_review_required' }],
     });
-  });
-});
-
-describe('long sessions', () => {
-  for (const isClosed of [false, true]) {
-    for (const [instant, expectedFlags] of [
-      ['2026-06-02T01:00:00Z', []],
-      ['2026-06-02T01:00:01Z', ['long_session']],
-    ]) {
-      it(`lists flags [${expectedFlags}] for a punch ${isClosed ? 'closed' : 'open'} at ${instant}`, async () => {
-        const { employee, manager } = await createCompany(server);
-        const punch = await getBody(sendTap(employee, 'in'));
-        server.clock.set(instant);
-        if (isClosed) {
-          await sendTap(employee, 'out', { deviceTime: instant });
-        }
-
-        assert.deepEqual((await getPunch(manager, punch)).flags, expectedFlags);
-        assert.equal((await listReviewItems(manager)).length, expectedFlags.length);
-      });
-    }
-  }
-
-  it('clears the flag when the reviewer keeps the times', async () => {
-    const { employee, manager } = await createCompany(server);
-    const punch = await createPunch(
-      server,
-      employee,
-      '2026-06-01T06:00:00Z',
-      '2026-06-01T23:00:00Z',
-    );
-
-    await reviewPunch(manager, punch, 'keep_server_time');
-
-    assert.deepEqual(await listReviewItems(manager), []);
-  });
-
-  it('flags a punch again when it closes after a review', async () => {
-    const { employee, manager } = await createCompany(server);
-    const punch = await getBody(sendTap(employee, 'in'));
-    server.clock.set('2026-06-02T02:00:00Z');
-    await getBody(reviewPunch(manager, punch, 'keep_server_time'));
-
-    const { flags } = await getBody(
-      sendTap(employee, 'out', { deviceTime: '2026-06-02T02:00:00Z' }),
-    );
-
-    assert.deepEqual(flags, ['long_session']);
-  });
-
-  it('flags an open punch whose clock skew was reviewed earlier', async () => {
-    const { employee, manager } = await createCompany(server);
-    const punch = await getBody(sendTap(employee, 'in', { deviceTime: '2026-06-01T08:00:00Z' }));
-    await getBody(reviewPunch(manager, punch, 'keep_server_time'));
-
-    server.clock.set('2026-06-02T02:00:00Z');
-
-    assert.deepEqual((await getPunch(manager, punch)).flags, ['long_session']);
-  });
-
-  it('notifies the manager and the member once', async () => {
-    const { employee, manager } = await createCompany(server);
-    await sendTap(employee, 'in');
-
-    for (const instant of ['2026-06-02T01:01:00Z', '2026-06-02T02:00:00Z']) {
-      server.clock.set(instant);
-      await notifyLongSessions(server.context);
-    }
-
-    assert.deepEqual(await listNotificationTitles(manager), ['Eve Employee is still punched in']);
-    assert.deepEqual(await listNotificationTitles(employee), ['You are still punched in']);
-  });
-});
-
-describe('GET /punch-reviews', () => {
-  it('gives the effect of the device times, after the break of the shift', async () => {
-    const { employee, manager } = await createCompany(server);
-    await createPublishedShift(manager, employee, { breakMin: 30 });
-    await createLateSync(employee);
-
-    const [{ hoursEffect }] = await listReviewItems(manager);
-
-    assert.deepEqual(hoursEffect, [{ date: '2026-06-01', hoursBefore: 0, hoursAfter: 7.5 }]);
-  });
-
-  it('lists a punch from a device whose clock is decades off', async () => {
-    const { employee, manager } = await createCompany(server);
-    await sendTap(employee, 'in', { deviceTime: '1970-01-01T00:00:00Z' });
-    await sendTap(employee, 'out', { deviceTime: '2199-01-01T00:00:00Z' });
-
-    assert.deepEqual((await listReviewItems(manager))[0].flags, ['clock_skew']);
-  });
-
-  it('pages and counts conflicts, punches and requests together, in order of arrival', async () => {
-    const { employee, manager } = await createCompany(server);
-    await sendDelayedTap(server, employee, 'out', '2026-05-29T17:00:00Z');
-    await createLateSync(employee);
-    await requestCorrection(employee, {
-      inAt: '2026-05-28T09:00:00Z',
-      outAt: '2026-05-28T17:00:00Z',
-    });
-
-    const firstPage = await getBody(manager.get('/punch-reviews', { limit: 2 }));
-    const lastPage = await getBody(manager.get('/punch-reviews', { cursor: firstPage.nextCursor }));
-
-    assert.deepEqual(
-      [...firstPage.items, ...lastPage.items].map(item => item.type),
-      ['conflict', 'punch', 'request'],
-    );
-    assert.deepEqual(await getBody(manager.get('/punch-reviews/count')), { count: 3 });
-  });
-
-  it('lists a pending correction in place of its flagged punch', async () => {
-    const { employee, manager } = await createCompany(server);
-    await requestCorrection(employee, {
-      punchId: (await createLateSync(employee)).id,
-      isVoid: true,
-    });
-
-    assert.deepEqual(
-      (await listReviewItems(manager)).map(item => item.type),
-      ['request'],
-    );
-  });
-
-  it("leaves out the reviewer's own punches", async () => {
-    const { manager } = await createCompany(server);
-    await createLateSync(manager);
-
-    assert.deepEqual(await listReviewItems(manager), []);
   });
 });

@@ -9,8 +9,9 @@ import {
 import { idParamsSchema } from '@hourwell/domain/schemas';
 import { Router } from 'express';
 import { correctPunch, dismissConflict } from './editing.js';
-import { acceptLateSyncs, reviewPunch } from './flagReview.js';
+import { reviewPunch } from './flagReview.js';
 import { closeForgottenPunch } from './forgottenPunch.js';
+import { acceptLateSyncs } from './lateSyncs.js';
 import { getPunchDetail } from './punchDetail.js';
 import { countReviewItems, listReviewItems } from './reviewList.js';
 

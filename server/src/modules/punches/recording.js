@@ -4,7 +4,7 @@ import { max } from 'date-fns/max';
 import { startOfSecond } from 'date-fns/startOfSecond';
 import { and, eq } from 'drizzle-orm';
 import { runTransaction } from '../../db/transaction.js';
-import { ConflictError } from '../../errors.js';
+import { ConflictError, ForbiddenError } from '../../errors.js';
 import { publishMemberChange } from '../../realtime/events.js';
 import { lockMember } from '../members/lookup.js';
 import { members } from '../members/tables.js';
@@ -18,6 +18,8 @@ const REFUSAL_BY_KIND = {
 
 /** Opens or closes the caller's punch at server time. Returns `{ punch, isCreated }`. */
 export async function recordTap(context, input) {
+  assertOwnTap(context, input);
+
   const { punch, isCreated, conflictId } = await runTransaction(context, txContext =>
     storeTap(txContext, input),
   );
@@ -26,6 +28,13 @@ export async function recordTap(context, input) {
     throw new ConflictError('tap_conflict', REFUSAL_BY_KIND[input.kind].message, { conflictId });
   }
   return { punch: serializePunch(context, punch), isCreated };
+}
+
+/** A token can switch to another membership while a tap of the previous one is still queued. */
+function assertOwnTap({ actor }, { memberId }) {
+  if (memberId && memberId !== actor.id) {
+    throw new ForbiddenError('forbidden', `memberId is ${memberId}, expected ${actor.id}.`);
+  }
 }
 
 async function storeTap(context, input) {

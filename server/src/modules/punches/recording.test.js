@@ -44,6 +44,19 @@ it('returns 409 for a punch-out with no open punch', async () => {
   assert.equal((await sendTap(employee, 'out')).body.error.code, 'not_punched_in');
 });
 
+for (const [ownerName, expectedStatus] of [
+  ['manager', 201],
+  ['employee', 403],
+]) {
+  it(`returns ${expectedStatus} to the manager for a tap with the ${ownerName}'s memberId`, async () => {
+    const company = await createCompany(server);
+
+    const response = await sendTap(company.manager, 'in', { memberId: company[ownerName].id });
+
+    assert.equal(response.status, expectedStatus);
+  });
+}
+
 it('returns the same punch for a repeated clientId', async () => {
   const { employee } = await createCompany(server);
   const firstResponse = await sendTap(employee, 'in', { clientId: 'repeated' });

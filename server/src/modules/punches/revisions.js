@@ -4,13 +4,18 @@ import {
   getChangeAction,
   getChangedTimes,
 } from '@hourwell/domain/punches/corrections';
+import { getAttendedTimes } from '@hourwell/domain/punches/flags';
 import { getDateInZone } from '@hourwell/domain/time';
 import { and, desc, eq, gt, isNull, lt, ne, or } from 'drizzle-orm';
 import { ConflictError, ForbiddenError } from '../../errors.js';
+import { attendedOutAt } from './attendedTimes.js';
 import { getPunch } from './lookup.js';
 import { punchRevisions, punches } from './tables.js';
 
-/** Punches with a length never overlap each other, so only the last one to start can match. */
+/**
+ * An unreviewed late sync covers no time after its device time, so offline days can be reviewed in
+ * any order. The covered times never overlap each other, so only the last to start can match.
+ */
 async function findOverlappingPunch({ db, org }, { id, memberId, inAt, outAt }) {
   const [previousPunch] = await db
     .select()
@@ -21,13 +26,14 @@ async function findOverlappingPunch({ db, org }, { id, memberId, inAt, outAt }) 
         eq(punches.memberId, memberId),
         id ? ne(punches.id, id) : undefined,
         ne(punches.status, 'voided'),
-        or(isNull(punches.outAt), gt(punches.outAt, punches.inAt)),
+        or(isNull(punches.outAt), gt(attendedOutAt, punches.inAt)),
         outAt ? lt(punches.inAt, outAt) : undefined,
       ),
     )
     .orderBy(desc(punches.inAt))
     .limit(1);
-  return previousPunch && (previousPunch.outAt ?? Infinity) > inAt ? previousPunch : undefined;
+  const isOverlapping = previousPunch && (getAttendedTimes(previousPunch).outAt ?? Infinity) > inAt;
+  return isOverlapping ? previousPunch : undefined;
 }
 
 /** `punch` is `{ id?, memberId, inAt, outAt }`, with the times to check. */

@@ -5,6 +5,7 @@ import { describePunchTimes } from '../../punches/descriptions.js';
 import { loadHoursEffects } from '../../punches/hoursEffects.js';
 import { getPunches, serializePunch } from '../../punches/lookup.js';
 import { applyPunchChange, validatePunchChange } from '../../punches/revisions.js';
+import { cancelPendingRequests } from '../cancellation.js';
 import { requests } from '../tables.js';
 
 const PHRASE_BY_ACTION = {
@@ -40,6 +41,14 @@ async function prepareRequest(context, member, change) {
     date: getDateInZone(change.isVoid ? punch.inAt : change.inAt, context.org.timezone),
     snapshot: punch && { inAt: punch.inAt, outAt: punch.outAt },
   };
+}
+
+/** With two pending corrections of one punch, the later approval would undo the earlier one. */
+async function cancelReplacedRequests(context, member, { punchId }) {
+  if (punchId) {
+    const filter = buildPunchRequestFilter({ id: punchId, memberId: member.id });
+    await cancelPendingRequests(context, filter, 'Replaced by a newer request');
+  }
 }
 
 function applyRequest(context, member, request) {
@@ -78,6 +87,7 @@ export const punchCorrection = {
   category: 'punches',
   topics: ['requests', 'punches'],
   prepareRequest,
+  cancelReplacedRequests,
   applyRequest,
   describeRequest,
   loadDetails,

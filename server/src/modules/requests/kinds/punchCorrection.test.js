@@ -2,10 +2,11 @@ import assert from 'node:assert/strict';
 import { it } from 'node:test';
 import { getBody } from '../../../../testing/apiClient.js';
 import { createCompany, createMember, createOrg } from '../../../../testing/factories/company.js';
+import { listNotificationTitles } from '../../../../testing/factories/notifications.js';
 import {
+  correctPunch,
   createPunch,
   getPunch,
-  listNotificationTitles,
   requestCorrection,
 } from '../../../../testing/factories/punches.js';
 import { decideRequest } from '../../../../testing/factories/shiftRequests.js';
@@ -105,9 +106,34 @@ for (const [expectedCode, change] of [
 ]) {
   it(`returns ${expectedCode} on approval when the same change was applied meanwhile`, async () => {
     const { employee, manager, request } = await createRequestFixture(change);
-    await decideRequest(manager, await getBody(requestCorrection(employee, request.payload)));
+    await getBody(correctPunch(manager, employee, request.payload));
 
     assert.equal((await decideRequest(manager, request)).body.error.code, expectedCode);
+  });
+}
+
+it('replaces the pending correction of the same punch', async () => {
+  const { employee, punch } = await createRequestFixture();
+
+  const { id } = await getBody(requestCorrection(employee, { punchId: punch.id, isVoid: true }));
+
+  const { pendingRequests } = await getPunch(employee, punch);
+  assert.deepEqual(
+    pendingRequests.map(request => request.id),
+    [id],
+  );
+});
+
+for (const [name, change] of [
+  ['is refused', createTimes('09:00', '21:00')],
+  ['adds another punch', { punchId: null, ...createTimes('18:00', '19:00') }],
+]) {
+  it(`keeps a correction pending when the next one ${name}`, async () => {
+    const { employee, punch, request } = await createRequestFixture();
+
+    await requestCorrection(employee, { punchId: punch.id, ...change });
+
+    assert.equal((await getBody(employee.get(`/requests/${request.id}`))).state, 'pending');
   });
 }
 
