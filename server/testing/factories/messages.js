@@ -11,3 +11,11 @@ export function sendAnnouncement(sender, fields) {
 export function sendReply(sender, { threadId }, body = 'Thanks') {
   return getBody(sender.post(`/threads/${threadId}/messages`, { body }));
 }
+
+export async function listThreads(member, query) {
+  return (await getBody(member.get('/messages', query))).items;
+}
+
+export async function countUnreadMessages(member) {
+  return (await getBody(member.get('/messages/unread-count'))).unreadCount;
+}

@@ -1,7 +1,7 @@
 import { lt } from 'drizzle-orm';
 import { sessions, signInCodes } from './tables.js';
 
-export async function deleteExpiredCredentials({ db, clock }) {
+async function deleteExpiredCredentials({ db, clock }) {
   await db.delete(sessions).where(lt(sessions.expiresAt, clock.now()));
   await db.delete(signInCodes).where(lt(signInCodes.expiresAt, clock.now()));
 }

@@ -4,6 +4,7 @@ import { eq } from 'drizzle-orm';
 import { getBody } from '../../../testing/apiClient.js';
 import { listDeliveredEmails } from '../../../testing/deliveredEmails.js';
 import { createCompany, createOrg } from '../../../testing/factories/company.js';
+import { listNotifications } from '../../../testing/factories/notifications.js';
 import { startTestServer } from '../../../testing/testServer.js';
 import { members } from '../members/tables.js';
 import { notifyMembers } from './delivery.js';
@@ -19,10 +20,6 @@ function notifyMember(member, title = 'Leave approved') {
     body: '2 days',
     link: '/leave',
   });
-}
-
-async function listNotifications(member) {
-  return (await getBody(member.get('/notifications'))).items;
 }
 
 async function getUnreadCount(member) {

@@ -111,13 +111,21 @@ describe('GET /timesheets/:memberId', () => {
     );
   });
 
-  it("returns 403 outside the caller's scope, and 404 in another organization", async () => {
+  it("returns 403 outside the caller's scope", async () => {
     const { manager, employee } = await createCompany(server);
-    const { admin: otherAdmin } = await createOrg(server);
-    const path = `/timesheets/${manager.id}?from=2026-06-01&to=2026-06-07`;
 
-    assert.equal((await employee.get(path)).status, 403);
-    assert.equal((await otherAdmin.get(path)).status, 404);
+    const response = await employee.get(`/timesheets/${manager.id}?from=2026-06-01&to=2026-06-07`);
+
+    assert.equal(response.status, 403);
+  });
+
+  it('returns 404 for a member of another organization', async () => {
+    const { admin } = await createOrg(server);
+    const { admin: otherAdmin } = await createOrg(server);
+
+    const response = await otherAdmin.get(`/timesheets/${admin.id}?from=2026-06-01&to=2026-06-07`);
+
+    assert.equal(response.status, 404);
   });
 });
 
