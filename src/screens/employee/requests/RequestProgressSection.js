@@ -34,7 +34,9 @@ function PendingStep({ request }) {
   return isUnacceptedSwap(request) ? (
     <HistoryItem
       tone="neutral"
-      title={t('requests.waitingFor', { names: request.colleagueName })}
+      title={t(request.canAnswer ? 'requests.swap.waitingForYou' : 'requests.waitingFor', {
+        names: request.colleagueName,
+      })}
       caption={names && t('requests.swap.nextApprovers', { names })}
     />
   ) : (

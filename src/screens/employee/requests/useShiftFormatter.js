@@ -1,7 +1,7 @@
-import { useFormat } from '../../../hooks/useFormat';
+import { usePunchFormat } from '../../../hooks/usePunchFormat';
 
-/** Returns a function that formats the date and times of `{ start, end }`. */
+/** Returns a function that formats `{ start, end }` like the punches that it is listed with. */
 export function useShiftFormatter() {
-  const { formatInstantDate, formatTimeRange } = useFormat();
-  return ({ start, end }) => `${formatInstantDate(start)}, ${formatTimeRange(start, end)}`;
+  const { formatDatedPunchTimes } = usePunchFormat();
+  return ({ start, end }) => formatDatedPunchTimes({ inAt: start, outAt: end });
 }

@@ -36,13 +36,14 @@ function SwapLines({ request }) {
 function SwapSections({ request }) {
   const { t } = useTranslation();
   const { shiftText, returnText } = useSwapTexts(request);
+  const { fullName, colleagueName, staleCode } = request;
 
   return (
     <RequestedShiftsSection
-      staleCode={request.staleCode}
+      staleCode={staleCode}
       lines={[
-        { label: t('requests.swap.goesTo', { name: request.colleagueName }), text: shiftText },
-        { label: t('requests.swap.returnGoesTo', { name: request.fullName }), text: returnText },
+        { label: t('requests.swap.goesTo', { fullName, colleagueName }), text: shiftText },
+        { label: t('requests.swap.returnGoesTo', { fullName }), text: returnText },
       ]}
     />
   );
