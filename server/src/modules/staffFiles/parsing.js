@@ -1,13 +1,9 @@
-import { setImmediate } from 'node:timers/promises';
-import { splitIntoBatches } from '@hourwell/domain/collections';
-import { MAX_IMPORT_ROWS } from '@hourwell/domain/limits';
 import { findDuplicateColumn } from '@hourwell/domain/staffFiles/columns';
 import { parseRecord } from '@hourwell/domain/staffFiles/records';
 import { findStaffTable, inferNotation } from '@hourwell/domain/staffFiles/table';
-import { BadRequestError, TooLargeError } from '../../errors.js';
+import { BadRequestError } from '../../errors.js';
+import { assertRowLimit } from './rowLimit.js';
 import { readSheets } from './sheets.js';
-
-const BATCH_ROW_COUNT = 500;
 
 /** Returns the `columns` and `records` of a staff file. Invalid cells are in the records' `issues`. */
 export async function parseStaffFile(buffer, { leaveTypes, dateOrder, today }) {
@@ -27,11 +23,7 @@ export async function parseStaffFile(buffer, { leaveTypes, dateOrder, today }) {
     today,
   };
 
-  const records = [];
-  for (const rows of splitIntoBatches(table.rows, BATCH_ROW_COUNT)) {
-    await setImmediate();
-    records.push(...rows.map(row => parseRecord(row, table, notation)));
-  }
+  const records = table.rows.map(row => parseRecord(row, table, notation));
   return { columns: table.columns, records };
 }
 
@@ -56,10 +48,7 @@ function assertRowCount(rowCount) {
   if (rowCount === 0) {
     throw new BadRequestError('no_rows', 'Expected at least one row below the header.');
   }
-  if (rowCount > MAX_IMPORT_ROWS) {
-    const message = `The file has ${rowCount} rows, which exceeds the limit of ${MAX_IMPORT_ROWS}.`;
-    throw new TooLargeError('too_many_rows', message, { maxRows: MAX_IMPORT_ROWS });
-  }
+  assertRowLimit(rowCount);
 }
 
 function assertDistinctColumns(columns) {

@@ -63,6 +63,11 @@ const refusedFiles = [
   ['duplicate_column', 'a repeated column', 'Email,Vacation,vacation\na@example.com,1,2'],
   ['unclosed_quote', 'an unclosed quote', `${HEADER}\na@example.com,"Al\n${LINES[2]}`],
   ['too_many_rows', '20,001 rows', `Email${'\na@example.com'.repeat(20_001)}`],
+  [
+    'too_many_rows',
+    'a far longer file before parsing it',
+    `Email${'\na@b.example'.repeat(21_000)}\n"`,
+  ],
   ['several_sheets', 'two staff sheets', await writeWorkbook(SHEET, SHEET)],
   ['unreadable_file', 'a truncated workbook', (await writeWorkbook(SHEET)).subarray(0, 300)],
 ];
@@ -91,6 +96,12 @@ describe('parseStaffFile', () => {
   it('numbers CSV rows as a spreadsheet does, with empty rows and multi-line cells', async () => {
     const { records } = await parseContent(`Staff\n\n${HEADER}\na@example.com,"A\nB"\n${LINES[2]}`);
     assert.deepEqual([records[0].row, records[1].row], [4, 5]);
+  });
+
+  it('does not count the lines of a cell toward the row limit', async () => {
+    const note = 'b@example.com\n'.repeat(21_000);
+    const { records } = await parseContent(`Email,Note\na@example.com,"${note}"`);
+    assert.equal(records.length, 1);
   });
 
   it('counts the empty rows of a workbook', async () => {

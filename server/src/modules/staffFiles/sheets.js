@@ -4,6 +4,7 @@ import iconv from 'iconv-lite';
 import Papa from 'papaparse';
 import readExcelFile from 'read-excel-file/node';
 import { BadRequestError } from '../../errors.js';
+import { assertRowLimit, getMinimumRowCount } from './rowLimit.js';
 
 // The first bytes of XLSX, and of the XLS format that the reader refuses by name.
 const WORKBOOK_SIGNATURES = ['504b0304', 'd0cf11e0'];
@@ -35,6 +36,11 @@ async function readWorkbook(buffer) {
 /** Returns the `sheets` of a file as arrays of rows and, for CSV, its `delimiter` and `quoteError`. */
 export async function readSheets(buffer) {
   const isWorkbook = WORKBOOK_SIGNATURES.includes(buffer.toString('hex', 0, 4));
+  if (!isWorkbook) {
+    // Reading a file that is far too long would delay its refusal by seconds.
+    assertRowLimit(getMinimumRowCount(buffer));
+  }
+
   try {
     return isWorkbook ? await readWorkbook(buffer) : readCsv(buffer);
   } catch (error) {

@@ -7,7 +7,7 @@ import { planOpeningBalances } from '../leave/openingBalances.js';
 import { assertPermission } from '../members/access.js';
 import { getToday } from '../orgs/calendar.js';
 import { listAllMembers, listAllTeams, listBalanceTypes } from './lookup.js';
-import { parseStaffFile } from './parsing.js';
+import { parseInWorker } from './parseInWorker.js';
 import { saveRows } from './storage.js';
 
 // `details.rows` lists every issue.
@@ -19,7 +19,7 @@ export async function importStaff(context, buffer, options) {
   const { dryRun, dateOrder, effectiveDate = today } = options;
 
   const leaveTypes = await listBalanceTypes(context);
-  const file = await parseStaffFile(buffer, { leaveTypes, dateOrder, today });
+  const file = await parseInWorker(buffer, { leaveTypes, dateOrder, today });
   const directory = buildDirectory(file.records, await listAllMembers(context));
   assertNoIssues(listImportIssues(file, directory));
 
