@@ -1,25 +1,58 @@
-import { EMPTY_TOTALS, addToTotals } from './balance.js';
+// A ledger is the list of every entry of one member and leave type.
+import { groupBy, sumBy } from '../collections.js';
+import { EMPTY_TOTALS, addToTotals, getAvailableDays, roundStoredDays } from './balance.js';
 
 const sumEntries = entries => entries.reduce(addToTotals, EMPTY_TOTALS);
 
-/**
- * Returns the entries that make a ledger agree with `request`. `postedEntries` are the request's
- * entries so far. The days that it held on `lastExpiryDate` (or null) expire once it releases them.
- */
-export function listRequestEntries({ request, kind, postedEntries, lastExpiryDate }) {
-  const posted = sumEntries(postedEntries);
-  const pendingDays = request.state === 'pending' ? request.days : 0;
-  const usedDays = request.state === 'approved' ? request.days : 0;
-  const entry = {
-    kind,
-    pendingDays: pendingDays - posted.pendingDays,
-    usedDays: usedDays - posted.usedDays,
-  };
+function findLastExpiryDate(ledger) {
+  const dates = ledger.filter(entry => entry.kind === 'expiry').map(entry => entry.date);
+  return dates.sort().at(-1);
+}
 
-  const atExpiry = sumEntries(
-    postedEntries.filter(({ date }) => lastExpiryDate !== null && date < lastExpiryDate),
-  );
-  const releasedDays = atExpiry.pendingDays + atExpiry.usedDays - pendingDays - usedDays;
-  const accruedDays = -Math.max(0, releasedDays) - posted.accruedDays;
-  return accruedDays === 0 ? [entry] : [entry, { kind: 'late_expiry', accruedDays }];
+/** Adds up the days that `entries` give back. A request that grew in total gives back none. */
+function sumReleasedDays(entries) {
+  const entriesByRequestId = groupBy(entries, entry => entry.leaveRequestId);
+  const changes = [...entriesByRequestId.values()].map(sumEntries);
+  return sumBy(changes, ({ usedDays, pendingDays }) => Math.max(0, -usedDays - pendingDays));
+}
+
+/**
+ * Returns the change of `accruedDays` that is due because requests have released days that they
+ * held at the last expiry. Days that were overdrawn then had not accrued, so they do not expire.
+ */
+function calculateLateExpiry(ledger) {
+  const expiryDate = findLastExpiryDate(ledger);
+  if (!expiryDate) {
+    return 0;
+  }
+
+  const earlierEntries = ledger.filter(entry => entry.date < expiryDate);
+  const laterEntries = ledger.filter(entry => entry.date >= expiryDate);
+  const overdrawnDays = Math.max(0, -getAvailableDays(sumEntries(earlierEntries)));
+  const expiredDays = Math.max(0, sumReleasedDays(laterEntries) - overdrawnDays);
+  const posted = sumEntries(laterEntries.filter(entry => entry.kind === 'late_expiry'));
+  return roundStoredDays(-expiredDays - posted.accruedDays);
+}
+
+function calculateRequestChange(ledger, { id, state, days }) {
+  const posted = sumEntries(ledger.filter(entry => entry.leaveRequestId === id));
+  return {
+    pendingDays: (state === 'pending' ? days : 0) - posted.pendingDays,
+    usedDays: (state === 'approved' ? days : 0) - posted.usedDays,
+  };
+}
+
+/** Returns the entries that make `ledger` agree with the `state` and `days` of its `requests`. */
+export function listRequestEntries(ledger, requests, { kind, date }) {
+  const entries = [];
+  for (const request of requests) {
+    const source = { date, leaveRequestId: request.id };
+    entries.push({ ...source, kind, ...calculateRequestChange(ledger, request) });
+
+    const accruedDays = calculateLateExpiry([...ledger, ...entries]);
+    if (accruedDays !== 0) {
+      entries.push({ ...source, kind: 'late_expiry', accruedDays });
+    }
+  }
+  return entries;
 }

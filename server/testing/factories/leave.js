@@ -75,10 +75,6 @@ export function updateLeaveType({ admin, leaveType }, fields) {
   return getBody(admin.patch(`/leave/types/${leaveType.id}`, fields));
 }
 
-export function cancelLeave(member, request) {
-  return getBody(member.post(`/leave-requests/${request.id}/cancel`));
-}
-
 /** Returns the context in which a test calls a service as the fixture's admin. */
 export function createAdminContext(server, { org, admin }) {
   return { ...server.context, org, actor: admin };

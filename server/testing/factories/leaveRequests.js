@@ -1,6 +1,6 @@
 import { getBody } from '../apiClient.js';
 import { createMember } from './company.js';
-import { createApprovedLeave, createLeaveFixture, requestLeave } from './leave.js';
+import { adjustBalance, createApprovedLeave, createLeaveFixture, requestLeave } from './leave.js';
 
 /** Monday 8 to Sunday 14 June 2026. */
 export const NEXT_WEEK = { startDate: '2026-06-08', endDate: '2026-06-14' };
@@ -17,9 +17,8 @@ export async function createApprovedFixture(server, requestFields) {
   return { ...fixture, request: await createApprovedLeave(fixture, requestFields) };
 }
 
-export function grantDays({ admin, leaveType }, member) {
-  const fields = { memberId: member.id, leaveTypeId: leaveType.id, days: 10, reason: 'Granted' };
-  return getBody(admin.post('/leave/adjustments', fields));
+export function grantDays(fixture, member) {
+  return getBody(adjustBalance({ ...fixture, employee: member }, 10));
 }
 
 /** Adds another report of the fixture's manager, with 10 days available. */
@@ -34,6 +33,10 @@ export async function createTeammate(server, fixture, memberFields) {
 
 export function cancelLeave(member, request, body) {
   return member.post(`/leave-requests/${request.id}/cancel`, body);
+}
+
+export function shortenLeave(member, request, body) {
+  return member.post(`/leave-requests/${request.id}/shorten`, body);
 }
 
 export function getLeaveDetail(member, request) {

@@ -12,7 +12,7 @@ import { getToday } from '../orgs/calendar.js';
 import { buildEntryRow, getAccountKey, listLedgerTotals, matchAccounts } from './entries.js';
 import { settleAccruals, splitMemberIds } from './settlement.js';
 import { ledgerEntries } from './tables.js';
-import { getLeaveType } from './types.js';
+import { lockLeaveType } from './types.js';
 
 const NEW_MEMBER_PLAN = { isSkipped: false, previousDays: null };
 
@@ -25,7 +25,7 @@ export async function planOpeningBalances(context, rows, effectiveDate = getToda
   assertPermission(context, 'org.manage');
   assertNotInFuture(context, effectiveDate);
   for (const leaveTypeId of new Set(rows.map(row => row.leaveTypeId))) {
-    await getLeaveType(context, leaveTypeId);
+    await lockLeaveType(context, leaveTypeId, 'key share');
   }
 
   const planByRow = new Map();

@@ -12,6 +12,7 @@ import {
   getAvailableDays,
   getBalance,
   listEntries,
+  requestLeave,
 } from '../../../testing/factories/leave.js';
 import { startTestServer } from '../../../testing/testServer.js';
 
@@ -97,6 +98,24 @@ describe('leave types and policy', () => {
       [],
     );
   });
+
+  for (const [name, sendRequest] of [
+    ['a request', ({ employee, leaveType }) => requestLeave(employee, leaveType)],
+    ['an adjustment', fixture => adjustBalance(fixture, 1)],
+  ]) {
+    it(`either archives a type or refuses ${name} that races its removal`, async () => {
+      const terms = { accrualDaysPerMonth: 0, requiresBalance: false };
+      const fixture = await createAccrualFixture(server, terms);
+      await getBody(fixture.admin.get('/leave/balances'));
+
+      const [response, { archived }] = await Promise.all([
+        sendRequest(fixture),
+        getBody(fixture.admin.delete(`/leave/types/${fixture.leaveType.id}`)),
+      ]);
+
+      assert.equal(response.status, archived ? 201 : 404);
+    });
+  }
 
   it("returns 409 when a type is renamed to another type's name", async () => {
     const { admin } = await createLeaveFixture(server);

@@ -1,11 +1,9 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
-import { eq } from 'drizzle-orm';
 import { getBody } from '../../../testing/apiClient.js';
 import { createEmail } from '../../../testing/factories/company.js';
 import {
   adjustBalance,
-  cancelLeave,
   createAccrualFixture,
   createAdminContext,
   createApprovedLeave,
@@ -17,8 +15,8 @@ import {
   requestLeave,
   updateLeaveType,
 } from '../../../testing/factories/leave.js';
+import { cancelLeave, shortenLeave } from '../../../testing/factories/leaveRequests.js';
 import { startTestServer } from '../../../testing/testServer.js';
-import { members } from '../members/tables.js';
 import { buildEntryRow } from './entries.js';
 import { sendLossNotices } from './lossNotices.js';
 import { settleAccruals } from './settlement.js';
@@ -128,18 +126,11 @@ describe('accrual', () => {
 
   it('accrues nothing between a deactivation and a reactivation', async () => {
     const fixture = await createAccrualFixture(server);
-    const context = createAdminContext(server, fixture);
-    async function setDeactivationDate(deactivationDate) {
-      await settleAccruals(context, [fixture.employee.id]);
-      await context.db
-        .update(members)
-        .set({ deactivationDate })
-        .where(eq(members.id, fixture.employee.id));
-    }
-
-    await setDeactivationDate('2026-06-01');
+    const { admin, employee } = fixture;
+    await getBody(admin.post(`/members/${employee.id}/deactivate`));
     server.clock.set('2026-10-15');
-    await setDeactivationDate(null);
+    await getBody(admin.post(`/members/${employee.id}/reactivate`));
+
     server.clock.set('2026-11-01');
 
     assert.deepEqual(
@@ -193,13 +184,13 @@ describe('cap', () => {
 
   it('is not beaten by booking later days and shortening them', async () => {
     const fixture = await createCappedFixture();
-    const { id } = await createApprovedLeave(fixture, {
+    const request = await createApprovedLeave(fixture, {
       startDate: '2026-08-03',
       endDate: '2026-08-07',
     });
 
     server.clock.set('2026-07-02');
-    await getBody(fixture.manager.post(`/leave-requests/${id}/shorten`, { endDate: '2026-08-03' }));
+    await getBody(shortenLeave(fixture.manager, request, { endDate: '2026-08-03' }));
 
     assert.equal(await getAvailableDays(fixture), 19);
   });
@@ -254,17 +245,28 @@ describe('expiry', () => {
 
     assert.equal(await getAvailableDays(fixture), 1);
   });
+});
 
-  it('sends one notification in the month before the days expire', async () => {
-    const fixture = await createAccrualFixture(server, { carryOver: false });
+describe('loss notice', () => {
+  for (const [cause, terms, expectedBody] of [
+    ['the days expire', { carryOver: false }, /^7 days will expire on 1 January/],
+    [
+      'the cap withholds days',
+      { capDays: 7 },
+      /^The cap of 7 days will withhold 1 day on 1 January/,
+    ],
+  ]) {
+    it(`is sent once in the month before ${cause}`, async () => {
+      const fixture = await createAccrualFixture(server, terms);
 
-    for (const date of ['2026-11-30', '2026-12-01', '2026-12-02']) {
-      server.clock.set(date);
-      await sendLossNotices(createAdminContext(server, fixture));
-    }
+      for (const date of ['2026-11-30', '2026-12-01', '2026-12-02']) {
+        server.clock.set(date);
+        await sendLossNotices(createAdminContext(server, fixture));
+      }
 
-    const { items } = await getBody(fixture.employee.get('/notifications'));
-    assert.equal(items.length, 1);
-    assert.match(items[0].body, /^7 days will expire on 1 January/);
-  });
+      const { items } = await getBody(fixture.employee.get('/notifications'));
+      assert.equal(items.length, 1);
+      assert.match(items[0].body, expectedBody);
+    });
+  }
 });

@@ -1,33 +1,15 @@
 // An absence is a request as a colleague sees it. Outside the caller's `records.read` scope, only
 // approved leave is listed, without its request id or its type. No absence carries a reason.
-import { and, between, eq, exists, isNull, ne, or, sql } from 'drizzle-orm';
+import { and, between, eq, exists, or, sql } from 'drizzle-orm';
 import { selectPage } from '../../db/pagination.js';
 import { leaveTypes } from '../leave/tables.js';
 import { buildScopeFilter } from '../members/access.js';
 import { members } from '../members/tables.js';
 import { buildRangeFilter } from './storage.js';
 import { leaveDates, leaveRequests } from './tables.js';
+import { buildTeammateFilter } from './teammates.js';
 
 const MAX_TEAMMATE_ABSENCES = 20;
-
-/** Selects `member` and their team. Without a team, it is those who have the same manager. */
-export function buildTeamFilter({ teamId, managerId }) {
-  if (teamId) {
-    return eq(members.teamId, teamId);
-  }
-  return managerId
-    ? eq(members.managerId, managerId)
-    : and(isNull(members.teamId), isNull(members.managerId));
-}
-
-export function buildTeammateFilter(member) {
-  return and(
-    eq(members.orgId, member.orgId),
-    buildTeamFilter(member),
-    ne(members.id, member.id),
-    ne(members.status, 'inactive'),
-  );
-}
 
 /** Selects the requests in `range` that the caller may see. Needs a join of `members`. */
 export function buildAbsenceFilter(context, range) {

@@ -5,11 +5,14 @@ import { createMember } from '../../../testing/factories/company.js';
 import { createApprovedLeave, requestLeave } from '../../../testing/factories/leave.js';
 import {
   NEXT_WEEK,
+  cancelLeave,
   createApprovedFixture,
   createTeammate,
 } from '../../../testing/factories/leaveRequests.js';
 import { createPublishedShift } from '../../../testing/factories/shifts.js';
+import { connectSocket } from '../../../testing/socketClient.js';
 import { startTestServer } from '../../../testing/testServer.js';
+import { waitUntil } from '../../../testing/waitUntil.js';
 
 const server = await startTestServer();
 
@@ -42,6 +45,28 @@ for (const [actorKey, pending] of [
     const fixture = await createTeamFixture();
 
     assert.deepEqual(await getCalendarCounts(fixture[actorKey]), { approved: [0, 1, 0], pending });
+  });
+}
+
+for (const [change, makeChange, isExpected] of [
+  ['an approval', fixture => createApprovedLeave(fixture, { endDate: MONDAY }), true],
+  ['cancelled leave', ({ employee, request }) => getBody(cancelLeave(employee, request)), true],
+  [
+    'a pending request',
+    ({ employee, leaveType }) => getBody(requestLeave(employee, leaveType, { endDate: MONDAY })),
+    false,
+  ],
+]) {
+  it(`sends a teammate ${isExpected ? 'an' : 'no'} event for ${change}`, async testContext => {
+    const fixture = await createTeamFixture();
+    const { topics } = await connectSocket(testContext, server, fixture.teammate);
+
+    await makeChange(fixture);
+    // This event reaches everyone, after any event of the change.
+    await getBody(fixture.admin.put('/leave/policy', { text: 'Ask early.' }));
+    await waitUntil(() => topics.includes('policy'));
+
+    assert.equal(topics.includes('leaveRequests'), isExpected);
   });
 }
 

@@ -2,8 +2,9 @@ import { and, eq, gt } from 'drizzle-orm';
 import { publishMemberChange } from '../../realtime/events.js';
 import { getToday } from '../orgs/calendar.js';
 import { saveCancellation } from './cancellation.js';
+import { LEAVE_TOPICS } from './realtime.js';
 import { saveShortening } from './shortening.js';
-import { LEAVE_TOPICS, attachChargedDates, listActiveRequests } from './storage.js';
+import { attachChargedDates, listActiveRequests } from './storage.js';
 import { leaveRequests } from './tables.js';
 
 /**

@@ -9,6 +9,7 @@ import {
   createTeammate,
   getLeaveDetail,
   listLeaveNotifications,
+  shortenLeave,
 } from '../../../testing/factories/leaveRequests.js';
 import { startTestServer } from '../../../testing/testServer.js';
 
@@ -20,18 +21,21 @@ const BALANCE_BY_DECISION = {
   denied: FULL_BALANCE,
 };
 
-function shortenLeave(member, request, body) {
-  return member.post(`/leave-requests/${request.id}/shorten`, body);
-}
-
 describe('a decision', () => {
   for (const [decision, expectedBalance] of Object.entries(BALANCE_BY_DECISION)) {
-    it(`settles the pending days and notifies the member when ${decision}`, async () => {
+    it(`settles the pending days when ${decision}`, async () => {
       const { employee, manager, leaveType, request } = await createPendingFixture(server);
 
       await decideLeave(manager, request, decision);
 
       assert.deepEqual(await getBalance(employee, leaveType), expectedBalance);
+    });
+
+    it(`notifies the member when ${decision}`, async () => {
+      const { employee, manager, request } = await createPendingFixture(server);
+
+      await decideLeave(manager, request, decision);
+
       assert.equal((await listLeaveNotifications(employee, request))[0].title, `Leave ${decision}`);
     });
   }
@@ -154,7 +158,7 @@ describe('a shortening', () => {
     ['drops a half day that it removes', { endDate: '2026-06-10' }, 3],
     ['keeps a half day that remains', { startDate: '2026-06-11' }, 1.5],
   ]) {
-    it(`returns the removed days, and ${name}`, async () => {
+    it(name, async () => {
       const fixture = await createApprovedFixture(server, { ...NEXT_WEEK, halfDay: true });
 
       await shortenLeave(fixture.manager, fixture.request, dates);

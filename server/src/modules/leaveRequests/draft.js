@@ -4,7 +4,7 @@ import { listChargedDates, sumChargedDays } from '@hourwell/domain/leaveRequests
 import { areRequestsOverlapping } from '@hourwell/domain/leaveRequests/rules';
 import { and, eq } from 'drizzle-orm';
 import { ConflictError } from '../../errors.js';
-import { assertDaysAvailable, getBalance } from '../leave/ledger.js';
+import { assertDaysAvailable, getBalance } from '../leave/availableDays.js';
 import { findDateWithAvailableDays } from '../leave/projection.js';
 import { getLeaveType } from '../leave/types.js';
 import { assertDecisionPermission } from '../members/approvers.js';

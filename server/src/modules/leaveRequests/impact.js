@@ -1,18 +1,20 @@
+import { splitIntoBatches } from '@hourwell/domain/collections';
 import { roundDays } from '@hourwell/domain/leave/balance';
 import { listChargedDates } from '@hourwell/domain/leaveRequests/chargedDates';
 import { findLowestCoverage } from '@hourwell/domain/leaveRequests/coverage';
 import { ACTIVE_STATES, isActiveRequest } from '@hourwell/domain/leaveRequests/rules';
 import { getRequest } from '../approvals/decisions.js';
-import { getBalance } from '../leave/ledger.js';
+import { getBalance } from '../leave/availableDays.js';
 import { getLeaveType } from '../leave/types.js';
 import { assertDecisionPermission } from '../members/approvers.js';
 import { getMember } from '../members/lookup.js';
 import { members } from '../members/tables.js';
 import { listPublishedShifts } from '../shifts/lookup.js';
-import { buildTeammateFilter, listTeammateAbsences } from './absences.js';
+import { listTeammateAbsences } from './absences.js';
 import { listLeaveDates } from './lookup.js';
 import { attachChargedDates } from './storage.js';
 import { leaveRequests } from './tables.js';
+import { buildTeammateFilter } from './teammates.js';
 import { loadWorkCalendars } from './workCalendar.js';
 
 const BATCH_MEMBER_COUNT = 200;
@@ -31,8 +33,7 @@ async function getBalanceChange(context, request) {
 
 async function listWorkingDates(context, teammates, { startDate, endDate }) {
   const workingDates = [];
-  for (let index = 0; index < teammates.length; index += BATCH_MEMBER_COUNT) {
-    const batch = teammates.slice(index, index + BATCH_MEMBER_COUNT);
+  for (const batch of splitIntoBatches(teammates, BATCH_MEMBER_COUNT)) {
     const calendars = await loadWorkCalendars(context, batch, { startDate, endDate });
     for (const [memberId, calendar] of calendars) {
       const memberDates = listChargedDates({ startDate, endDate }, calendar);

@@ -26,7 +26,7 @@ export function selectLeaveRequestPage({ db, org }, { filter, sortField, descend
   });
 }
 
-export async function countLeaveRequests({ db, org }, filter) {
+async function countLeaveRequests({ db, org }, filter) {
   const [{ requestCount }] = await db
     .select({ requestCount: count() })
     .from(leaveRequests)

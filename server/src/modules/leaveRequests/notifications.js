@@ -1,5 +1,6 @@
 import { formatDateRange, formatDays } from '@hourwell/domain/format';
 import { listApprovers } from '../members/approvers.js';
+import { appendComment } from '../notifications/commentText.js';
 import { notifyMembers, sendNotifications } from '../notifications/delivery.js';
 import { buildCalendarFile } from './calendarFile.js';
 
@@ -11,7 +12,7 @@ function buildNotification(request, { title, summary, comment }) {
   return {
     category: 'leave',
     title,
-    body: comment ? `${summary} “${comment}”` : summary,
+    body: appendComment(summary, comment),
     link: `/leave/requests/${request.id}`,
   };
 }

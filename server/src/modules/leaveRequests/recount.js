@@ -1,24 +1,24 @@
 import { isDeepStrictEqual } from 'node:util';
+import { splitIntoBatches } from '@hourwell/domain/collections';
 import { listChargedDates, sumChargedDays } from '@hourwell/domain/leaveRequests/chargedDates';
 import { and, gte, sql } from 'drizzle-orm';
 import { matchAny } from '../../db/filters.js';
-import { publishOrgChange } from '../../realtime/events.js';
-import { updateRequest } from '../approvals/decisions.js';
+import { publishMembersChange } from '../../realtime/events.js';
 import { lockMembers } from '../members/lookup.js';
 import { getToday } from '../orgs/calendar.js';
 import { notifyRecounts } from './notifications.js';
+import { LEAVE_TOPICS } from './realtime.js';
 import {
-  LEAVE_TOPICS,
   attachCalendars,
   attachChargedDates,
   buildActiveFilter,
   listActiveRequests,
   saveChargedDates,
-  saveWorkPattern,
+  saveRequestDays,
+  saveWorkPatterns,
 } from './storage.js';
 import { leaveRequests } from './tables.js';
-import { recordLeaveEvent } from './timeline.js';
-import { lockHolidays } from './workCalendar.js';
+import { recordLeaveEvents } from './timeline.js';
 
 const BATCH_REQUEST_COUNT = 200;
 
@@ -31,8 +31,7 @@ export function recountLeaveRequests(context, { dates, memberIds }) {
 }
 
 async function recountForHolidays(context, dates) {
-  await lockHolidays(context, { isShared: false });
-  const { requests } = await lockActiveRequests(
+  const { requests, members } = await lockActiveRequests(
     context,
     sql`exists (
       select from unnest(${sql.param(dates)}::date[]) changed_date
@@ -43,6 +42,7 @@ async function recountForHolidays(context, dates) {
   for await (const batch of loadRequestBatches(context, requests)) {
     await saveRecounts(context, batch, 'The holidays changed');
   }
+  publishMembersChange(context, members, LEAVE_TOPICS);
 }
 
 async function recountForWeekdays(context, memberIds) {
@@ -54,14 +54,15 @@ async function recountForWeekdays(context, memberIds) {
   const weekdaysByMemberId = new Map(members.map(member => [member.id, member.workingWeekdays]));
 
   for await (const batch of loadRequestBatches(context, requests)) {
-    for (const { id, memberId, calendar } of batch) {
+    for (const { memberId, calendar } of batch) {
       // The period starts today, so the dates already taken keep their count.
       const workingWeekdays = weekdaysByMemberId.get(memberId);
       calendar.weekdayPeriods.push({ from: today, workingWeekdays });
-      await saveWorkPattern(context, id, calendar);
     }
+    await saveWorkPatterns(context, batch);
     await saveRecounts(context, batch, 'Your working days changed');
   }
+  publishMembersChange(context, members, LEAVE_TOPICS);
 }
 
 /** Locks the members who have a request that matches `filter`, then reads those requests. */
@@ -78,8 +79,7 @@ async function lockActiveRequests(context, filter) {
 }
 
 async function* loadRequestBatches(context, requests) {
-  for (let index = 0; index < requests.length; index += BATCH_REQUEST_COUNT) {
-    const batch = requests.slice(index, index + BATCH_REQUEST_COUNT);
+  for (const batch of splitIntoBatches(requests, BATCH_REQUEST_COUNT)) {
     yield attachCalendars(context, await attachChargedDates(context, batch));
   }
 }
@@ -101,10 +101,7 @@ async function saveRecounts(context, requests, cause) {
   }
 
   await saveChargedDates(context, changedRequests);
-  for (const { id, days } of changedRequests) {
-    const savedRequest = await updateRequest(context, leaveRequests, id, { days });
-    await recordLeaveEvent(context, savedRequest, { kind: 'recounted' });
-  }
+  await saveRequestDays(context, changedRequests);
+  await recordLeaveEvents(context, changedRequests, { kind: 'recounted' });
   await notifyRecounts(context, changedRequests, cause);
-  publishOrgChange(context, LEAVE_TOPICS);
 }

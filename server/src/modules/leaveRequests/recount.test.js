@@ -1,21 +1,22 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
-import { eq } from 'drizzle-orm';
 import { getBody } from '../../../testing/apiClient.js';
-import { createLeaveFixture, getBalance, requestLeave } from '../../../testing/factories/leave.js';
+import {
+  createApprovedLeave,
+  createLeaveFixture,
+  getBalance,
+  requestLeave,
+} from '../../../testing/factories/leave.js';
 import {
   NEXT_WEEK,
   createApprovedFixture,
   createPendingFixture,
+  createTeammate,
   getLeaveDetail,
   listLeaveNotifications,
 } from '../../../testing/factories/leaveRequests.js';
 import { createPublishedShift } from '../../../testing/factories/shifts.js';
 import { startTestServer } from '../../../testing/testServer.js';
-import { runTransaction } from '../../db/transaction.js';
-import { members } from '../members/tables.js';
-import { cancelFutureLeave } from './deactivation.js';
-import { recountLeaveRequests } from './recount.js';
 
 const server = await startTestServer();
 
@@ -25,30 +26,41 @@ function addHoliday({ admin }, date = '2026-06-10') {
   return getBody(admin.post('/holidays', { date, name: 'Founders’ Day' }));
 }
 
-function runAsAdmin({ org, admin }, callback) {
-  return runTransaction({ ...server.context, org, actor: admin }, callback);
-}
-
-function setWorkingWeekdays(fixture, workingWeekdays) {
-  const memberId = fixture.employee.id;
-  return runAsAdmin(fixture, async context => {
-    await context.db.update(members).set({ workingWeekdays }).where(eq(members.id, memberId));
-    await recountLeaveRequests(context, { memberIds: [memberId] });
-  });
+function setWorkingWeekdays({ admin, employee }, workingWeekdays) {
+  return getBody(admin.patch(`/members/${employee.id}`, { workingWeekdays }));
 }
 
 async function getDays({ employee, request }) {
   return (await getLeaveDetail(employee, request)).days;
 }
 
-it('returns a day and notifies the member when a holiday is added', async () => {
+it('notifies the member when a holiday is added', async () => {
   const fixture = await createApprovedFixture(server, NEXT_WEEK);
 
   await addHoliday(fixture);
 
   const [notification] = await listLeaveNotifications(fixture.employee, fixture.request);
   assert.match(notification.body, /now counts 4 days instead of 5 days/);
-  assert.equal((await getBalance(fixture.employee, fixture.leaveType)).usedDays, 4);
+});
+
+it('returns a day to every request of every member that spans a new holiday', async () => {
+  const fixture = await createApprovedFixture(server, NEXT_WEEK);
+  const { admin, employee, leaveType } = fixture;
+  const teammate = await createTeammate(server, fixture);
+  const laterDates = { startDate: '2026-06-15', endDate: '2026-06-17' };
+  await getBody(requestLeave(employee, leaveType, laterDates));
+  await createApprovedLeave({ ...fixture, employee: teammate }, laterDates);
+
+  const holidays = ['2026-06-10', '2026-06-16'].map(date => ({ date, name: 'Fair' }));
+  await getBody(admin.post('/holidays/batch', { holidays }));
+
+  assert.deepEqual(
+    [await getBalance(employee, leaveType), await getBalance(teammate, leaveType)],
+    [
+      { accruedDays: 10, usedDays: 4, pendingDays: 2, availableDays: 4 },
+      { accruedDays: 10, usedDays: 2, pendingDays: 0, availableDays: 8 },
+    ],
+  );
 });
 
 it('charges the day again when the holiday is removed', async () => {
@@ -133,14 +145,15 @@ it('recounts past leave for a holiday with the weekdays that applied then', asyn
 
 it('ends current leave today and cancels later leave on deactivation', async () => {
   const fixture = await createApprovedFixture(server, NEXT_WEEK);
-  const { employee, leaveType } = fixture;
+  const { admin, employee, leaveType } = fixture;
   await getBody(
     requestLeave(employee, leaveType, { startDate: '2026-06-22', endDate: '2026-06-23' }),
   );
   server.clock.set('2026-06-09T09:00:00Z');
 
-  await runAsAdmin(fixture, context => cancelFutureLeave(context, employee));
+  await getBody(admin.post(`/members/${employee.id}/deactivate`));
 
-  const { usedDays, pendingDays } = await getBalance(employee, leaveType);
+  const { items } = await getBody(admin.get('/leave/balances', { memberId: employee.id }));
+  const [{ usedDays, pendingDays }] = items;
   assert.deepEqual({ usedDays, pendingDays }, { usedDays: 2, pendingDays: 0 });
 });

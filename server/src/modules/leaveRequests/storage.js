@@ -1,12 +1,10 @@
 import { groupBy } from '@hourwell/domain/collections';
 import { ACTIVE_STATES } from '@hourwell/domain/leaveRequests/rules';
-import { and, eq, gte, inArray, lte } from 'drizzle-orm';
+import { and, eq, gte, inArray, lte, sql } from 'drizzle-orm';
 import { matchAny } from '../../db/filters.js';
 import { insertRows } from '../../db/insertion.js';
 import { listHolidaysInRange } from '../holidays/lookup.js';
 import { leaveDates, leaveRequests, leaveWorkPatterns } from './tables.js';
-
-export const LEAVE_TOPICS = ['leaveRequests', 'balances'];
 
 export function buildActiveFilter({ org }) {
   return and(eq(leaveRequests.orgId, org.id), inArray(leaveRequests.state, ACTIVE_STATES));
@@ -25,7 +23,8 @@ export function listActiveRequests(context, filter) {
     .orderBy(leaveRequests.startDate);
 }
 
-function buildRequestFilter({ org }, table, requests) {
+/** Selects the rows of `table` that belong to `requests`. */
+export function buildRequestFilter({ org }, table, requests) {
   const requestIds = requests.map(request => request.id);
   return and(eq(table.orgId, org.id), matchAny(table.leaveRequestId, requestIds));
 }
@@ -70,9 +69,25 @@ export async function saveChargedDates(context, requests) {
   await insertRows(context, leaveDates, rows);
 }
 
-export async function saveWorkPattern({ db, org }, requestId, { shiftDates, weekdayPeriods }) {
+/** Replaces the stored work pattern of each request with that of its `calendar`. */
+export async function saveWorkPatterns(context, requests) {
+  const rows = requests.map(({ id, orgId, calendar: { shiftDates, weekdayPeriods } }) => ({
+    orgId,
+    leaveRequestId: id,
+    shiftDates,
+    weekdayPeriods,
+  }));
+  const filter = buildRequestFilter(context, leaveWorkPatterns, requests);
+  await context.db.delete(leaveWorkPatterns).where(filter);
+  await insertRows(context, leaveWorkPatterns, rows);
+}
+
+/** Stores each request's `days`. */
+export async function saveRequestDays({ db, org }, requests) {
+  const rows = JSON.stringify(requests, ['id', 'days']);
   await db
-    .insert(leaveWorkPatterns)
-    .values({ orgId: org.id, leaveRequestId: requestId, shiftDates, weekdayPeriods })
-    .onConflictDoUpdate({ target: leaveWorkPatterns.leaveRequestId, set: { weekdayPeriods } });
+    .update(leaveRequests)
+    .set({ days: sql`updated.days` })
+    .from(sql`json_to_recordset(${rows}) as updated(id uuid, days numeric)`)
+    .where(and(eq(leaveRequests.orgId, org.id), eq(leaveRequests.id, sql`updated.id`)));
 }

@@ -144,13 +144,20 @@ it('passes one of two simultaneous requests for 2 days when 3 are available', as
   assert.equal((await getBalance(employee, leaveType)).availableDays, 1);
 });
 
-it('approves leave that the approver records, and notifies the member', async () => {
+it('approves leave that the approver records', async () => {
   const { employee, manager, leaveType } = await createLeaveFixture(server);
 
   const request = await getBody(requestLeave(manager, leaveType, { memberId: employee.id }));
 
   assert.deepEqual([request.state, request.deciderId], ['approved', manager.id]);
   assert.equal((await getBalance(employee, leaveType)).usedDays, 2);
+});
+
+it('notifies the member of leave that the approver records', async () => {
+  const { employee, manager, leaveType } = await createLeaveFixture(server);
+
+  const request = await getBody(requestLeave(manager, leaveType, { memberId: employee.id }));
+
   assert.equal((await listLeaveNotifications(employee, request))[0].title, 'Leave recorded');
 });
 

@@ -3,8 +3,9 @@ import { and, between, count, eq, or } from 'drizzle-orm';
 import { listHolidaysInRange } from '../holidays/lookup.js';
 import { buildScopeFilter, buildSearchFilter } from '../members/access.js';
 import { members } from '../members/tables.js';
-import { buildAbsenceFilter, buildTeamFilter, selectAbsencePage } from './absences.js';
+import { buildAbsenceFilter, selectAbsencePage } from './absences.js';
 import { leaveDates, leaveRequests } from './tables.js';
+import { buildTeamFilter } from './teammates.js';
 
 async function buildCalendarFilter(context, { teamId }) {
   return and(

@@ -1,5 +1,6 @@
 import { and, eq } from 'drizzle-orm';
-import { postRequestEntry } from '../leave/ledger.js';
+import { insertRows } from '../../db/insertion.js';
+import { postRequestEntries } from '../leave/requestEntries.js';
 import { members } from '../members/tables.js';
 import { leaveEvents } from './tables.js';
 
@@ -13,18 +14,13 @@ const ENTRY_KIND_BY_EVENT_KIND = {
   recounted: 'recount',
 };
 
-/** Writes a change of `request`, which is already saved, to its timeline and to the ledger. */
-export async function recordLeaveEvent(context, request, { kind, comment }) {
-  await context.db.insert(leaveEvents).values({
-    orgId: request.orgId,
-    leaveRequestId: request.id,
-    kind,
-    comment,
-    days: request.days,
-    actorId: context.actor?.id,
-    createdAt: context.clock.now(),
-  });
-  await postRequestEntry(context, request, ENTRY_KIND_BY_EVENT_KIND[kind]);
+/** Writes a change of `requests`, which is already saved, to their timelines and ledgers. */
+export async function recordLeaveEvents(context, requests, { kind, comment }) {
+  const { org, actor, clock } = context;
+  const event = { orgId: org.id, kind, comment, actorId: actor?.id, createdAt: clock.now() };
+  const rows = requests.map(({ id, days }) => ({ ...event, leaveRequestId: id, days }));
+  await insertRows(context, leaveEvents, rows);
+  await postRequestEntries(context, requests, ENTRY_KIND_BY_EVENT_KIND[kind]);
 }
 
 function buildTimelineFilter({ id, orgId }) {

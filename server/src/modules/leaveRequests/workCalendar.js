@@ -1,7 +1,6 @@
 // Loads the `calendar` that `listChargedDates` counts with.
 import { groupBy } from '@hourwell/domain/collections';
 import { getStartOfDate, getWeekRange, listDates } from '@hourwell/domain/time';
-import { sql } from 'drizzle-orm';
 import { listHolidaysInRange } from '../holidays/lookup.js';
 import { listPublishedShifts } from '../shifts/lookup.js';
 
@@ -26,18 +25,5 @@ export async function loadWorkCalendars(context, members, { startDate, endDate }
       const weekdayPeriods = [{ from: startDate, workingWeekdays }];
       return [id, { weekStart, holidays, shiftDates, weekdayPeriods }];
     }),
-  );
-}
-
-/**
- * Keeps a submission and a change of holidays from missing each other's uncommitted rows.
- * Submissions share the lock. Take it before any member's lock.
- */
-export async function lockHolidays({ db, org }, { isShared }) {
-  const key = sql`hashtextextended(${`holidays:${org.id}`}, 0)`;
-  await db.execute(
-    isShared
-      ? sql`select pg_advisory_xact_lock_shared(${key})`
-      : sql`select pg_advisory_xact_lock(${key})`,
   );
 }
