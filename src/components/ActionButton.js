@@ -31,7 +31,11 @@ export function ActionButton({
       onPress={() => onPress()}
       style={[styles.button, style]}
       contentStyle={isLarge ? styles.largeContent : styles.content}
-      labelStyle={isLarge ? styles.largeLabel : styles.label}
+      labelStyle={[
+        styles.label,
+        isLarge && styles.largeLabel,
+        !icon && !isLoading && styles.iconlessLabel,
+      ]}
     >
       {label}
     </Button>
@@ -42,6 +46,8 @@ const styles = StyleSheet.create({
   button: { borderRadius: radii.md, borderWidth: 1 },
   content: { minHeight: 46 },
   largeContent: { minHeight: 56 },
-  label: { fontSize: typography.strong.fontSize, fontWeight: '600', marginHorizontal: spacing.xl },
-  largeLabel: { fontSize: typography.heading.fontSize, lineHeight: 22, fontWeight: '600' },
+  label: { fontSize: typography.strong.fontSize, fontWeight: '600', flexShrink: 1 },
+  // Paper truncates a label to one line, and its default margins would cut large text at 320 dp.
+  iconlessLabel: { marginHorizontal: spacing.md },
+  largeLabel: { fontSize: typography.heading.fontSize, lineHeight: typography.heading.lineHeight },
 });

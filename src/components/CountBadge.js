@@ -7,7 +7,7 @@ export function CountBadge({ count, size = 22 }) {
     return null;
   }
   return (
-    <Badge size={size} style={styles.badge}>
+    <Badge size={size} maxFontSizeMultiplier={1.3} style={styles.badge}>
       {count > 99 ? '99+' : count}
     </Badge>
   );

@@ -88,7 +88,7 @@ function EarlierOutcome({ outcome: { state, deciderName, comment }, onClose }) {
             ? t(`decision.earlier.${state}`, { deciderName })
             : t('errors.already_decided', { state })
         }
-        text={comment ? t('decision.quotedComment', { comment }) : undefined}
+        text={comment ? t('common.quote', { text: comment }) : undefined}
       />
       <ActionButton variant="secondary" label={t('common.done')} onPress={onClose} />
     </>

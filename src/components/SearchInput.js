@@ -38,6 +38,6 @@ export function SearchInput({ onSearch, label }) {
 }
 
 const styles = StyleSheet.create({
-  bar: { height: sizes.touchTarget, borderRadius: radii.md, backgroundColor: colors.fill },
-  input: { minHeight: sizes.touchTarget, fontSize: typography.body.fontSize, color: colors.text },
+  bar: { borderRadius: radii.md, backgroundColor: colors.fill },
+  input: { minHeight: sizes.input, fontSize: typography.body.fontSize, color: colors.text },
 });

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Pressable, StyleSheet } from 'react-native';
-import { colors, radii, spacing, toneColors } from '../theme/tokens';
+import { colors, radii, sizes, spacing, toneColors } from '../theme/tokens';
 import { AppText } from './AppText';
 import { FeatherIcon } from './FeatherIcon';
 
@@ -34,7 +34,7 @@ export function SelectButton({ label, text, icon = 'chevron-down', hasError, dis
 
 const styles = StyleSheet.create({
   button: {
-    minHeight: 48,
+    minHeight: sizes.input,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,

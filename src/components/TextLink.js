@@ -3,10 +3,11 @@ import { sizes } from '../theme/tokens';
 import { AppText } from './AppText';
 
 /** A text action whose touch target extends above and below its line without taking up space. */
-export function TextLink({ label, onPress, tone = 'accent' }) {
+export function TextLink({ label, accessibilityLabel, onPress, tone = 'accent' }) {
   return (
     <Pressable
       role="button"
+      aria-label={accessibilityLabel}
       onPress={() => onPress()}
       style={({ pressed }) => [styles.link, pressed && styles.pressed]}
     >

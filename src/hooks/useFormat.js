@@ -6,18 +6,26 @@ import { useAdapters } from '../stores/device';
 
 /** Returns the formatters that depend on the organization or on the device's clock setting. */
 export function useFormat() {
-  const { timezone, currency } = useViewer().org;
+  const { org, today } = useViewer();
+  const { timezone, currency } = org;
   const { uses24HourClock } = useAdapters().device;
 
   return useMemo(() => {
     const formatInstantTime = instant => formatTime(instant, timezone, uses24HourClock);
     const formatInstantDate = instant => formatDate(getDateInZone(instant, timezone));
+    const formatDateTime = instant =>
+      `${formatInstantDate(instant)}, ${formatInstantTime(instant)}`;
     return {
       formatInstantDate,
       formatTime: formatInstantTime,
       formatTimeRange: (start, end) => `${formatInstantTime(start)} – ${formatInstantTime(end)}`,
-      formatDateTime: instant => `${formatInstantDate(instant)}, ${formatInstantTime(instant)}`,
+      formatDateTime,
+      /** Omits the date when it is today. */
+      formatRecentTime: instant =>
+        getDateInZone(instant, timezone) === today
+          ? formatInstantTime(instant)
+          : formatDateTime(instant),
       formatMoney: amount => formatMoney(amount, currency),
     };
-  }, [timezone, currency, uses24HourClock]);
+  }, [timezone, currency, today, uses24HourClock]);
 }

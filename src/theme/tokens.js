@@ -27,9 +27,16 @@ export const toneColors = {
 
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
 export const radii = { sm: 6, md: 10, lg: 12, xl: 16 };
-export const sizes = { touchTarget: 44, column: 640, wideColumn: 1200, wideBreakpoint: 840 };
+export const sizes = {
+  touchTarget: 44,
+  input: 48,
+  column: 640,
+  wideColumn: 1200,
+  wideBreakpoint: 840,
+};
 
 export const typography = {
+  timer: { fontSize: 36, lineHeight: 42, fontWeight: '700', color: colors.text },
   title: { fontSize: 24, lineHeight: 30, fontWeight: '700', color: colors.text },
   heading: { fontSize: 17, lineHeight: 22, fontWeight: '600', color: colors.text },
   strong: { fontSize: 15, lineHeight: 20, fontWeight: '500', color: colors.text },

@@ -1,27 +1,19 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
 import { useColumnPadding } from '../../hooks/useLayout';
+import { useUnsavedInputGuard } from '../../hooks/useUnsavedInputGuard';
 import { spacing } from '../../theme/tokens';
 import { PageFooter } from '../PageFooter';
 import { FormSubmit } from './FormSubmit';
 
 /** A screen body for a `useApiForm` form. Leaving it with unsaved input asks first. */
 export function FormPage({ form, submitLabel, blockedReason, children }) {
-  const navigation = useNavigation();
   const { bottom } = useSafeAreaInsets();
   const columnPadding = useColumnPadding();
-  const confirmDiscard = useDiscardConfirmation();
   const [footerHeight, setFooterHeight] = useState(0);
-
-  usePreventRemove(form.isDirty && !form.isSubmitting, async ({ data }) => {
-    if (await confirmDiscard()) {
-      navigation.dispatch(data.action);
-    }
-  });
+  useUnsavedInputGuard(form.isDirty && !form.isSubmitting);
 
   return (
     <View style={styles.page}>
