@@ -29,7 +29,7 @@ describe("a list without memberId discloses the employee's data within scope onl
     ['/colleagues', 'e-mail address', employee.email, []],
     ['/colleagues', 'hourly rate', employee.hourlyRate, []],
     ['/members', 'profile', employee.id, READERS],
-    ['/members/export', 'hourly rate', employee.hourlyRate, ['hod', 'admin']],
+    ['/members/export', 'hourly rate', employee.hourlyRate, ['admin']],
     ['/teams', 'team', records.team.id, ORG_MEMBERS],
     ['/punches', 'punch', records.punch.id, READERS],
     ['/punch-state', 'open punch', records.openPunch.id, ['employee']],

@@ -71,7 +71,7 @@ export function listMemberRows({ employee, manager, otherReport, inactiveMember,
       file: { name: 'staff.csv', content: 'Name,Email\nNia Novak,nia@example.com' },
       form: { dryRun: true, effectiveDate: '2026-06-01', dateOrder: 'dmy' },
     },
-    { route: 'GET /members/export', statuses: [403, 403, 403, 200, 200, 200, 401] },
+    { route: 'GET /members/export', statuses: [403, 403, 403, 403, 200, 200, 401] },
     {
       route: 'GET /teams',
       statuses: [200, 200, 200, 200, 200, 404, 401],
