@@ -74,6 +74,19 @@ it('edits a punch from a conflict', async () => {
   expect((await getPunch(employee, punch)).outAt).toBe('2026-06-01T18:00:00.000Z');
 });
 
+it('carries a review comment over as the reason for editing the punch', async () => {
+  const { employee, manager } = await createCompany(server);
+  await server.clock.set('2026-06-02T08:00:00Z');
+  await createOfflinePunch(server, employee, '2026-06-01T09:00:00Z', '2026-06-01T17:00:00Z');
+  await launchAppAs(server, manager, { link: '/punch-review' });
+
+  await pressButton('Eve Employee');
+  await typeText('Comment (optional)', 'Left at four');
+  await pressButton('Edit punch');
+
+  expect(await screen.findByLabelText('Reason')).toHaveDisplayValue('Left at four');
+});
+
 it('closes a forgotten punch 4 h after its shift, and files the given time', async () => {
   const { employee, manager } = await createCompany(server);
   await createPublishedShift(manager, employee, { end: '2026-06-01T13:00:00Z' });

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { io } from 'socket.io-client';
+import { getBody } from '../../server/testing/apiClient';
 import { createLeaveFixture, decideLeave, getBalance } from '../../server/testing/factories/leave';
 import {
   createApprovedFixture,
@@ -34,7 +35,7 @@ it('moves approved days from pending to used, and notifies the employee (accepta
 
   await pressButton('Approvals');
   await pressButton('Eve Employee');
-  await screen.findByLabelText('Balance after: 8 days');
+  await screen.findByText('10 days → 8 days');
   await pressButton('Approve');
   await screen.findByText('Nothing to approve');
 
@@ -55,6 +56,22 @@ it('denies a request from its notification’s link, and shows the comment in th
 
   expect(await screen.findByText('Denied by Max Manager')).toBeOnTheScreen();
   expect(screen.getByText('“Stock count”')).toBeOnTheScreen();
+});
+
+it('opens a pressed notification’s request without the sheet of the request on screen', async () => {
+  const { employee, manager, leaveType, request } = await createPendingFixture(server);
+  const dates = { startDate: '2026-06-15', endDate: '2026-06-16' };
+  const laterRequest = await getBody(
+    employee.post('/leave-requests', { leaveTypeId: leaveType.id, ...dates }),
+  );
+  const phone = await launchAppAs(server, manager, { link: `/leave/requests/${request.id}` });
+  await pressButton('Review and decide');
+  await typeText('Comment (optional)', 'Stock count');
+
+  phone.adapters.push.emit({ link: `/leave/requests/${laterRequest.id}` });
+
+  expect(await screen.findByText('Mon 15 Jun – Tue 16 Jun')).toBeOnTheScreen();
+  expect(screen.queryByDisplayValue('Stock count')).not.toBeOnTheScreen();
 });
 
 it('cancels approved leave from My leave', async () => {

@@ -1,5 +1,6 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Portal } from 'react-native-paper';
 import { useViewer } from '../queries/viewer';
@@ -7,6 +8,7 @@ import { useSessionState } from '../stores/session';
 import { navigationTheme } from '../theme/themes';
 import { colors, typography } from '../theme/tokens';
 import { linking } from './linking';
+import { NotificationPressHandler } from './NotificationPressHandler';
 import { listPermittedRoutes } from './routes';
 import { membershipRoutes, signInRoutes } from './routes/auth';
 import { ViewerProvider } from './ViewerProvider';
@@ -36,6 +38,7 @@ function StackNavigator() {
   const { t } = useTranslation();
   const { token } = useSessionState();
   const viewer = useViewer();
+  const [isReady, setIsReady] = useState(false);
   const authRoutes = token ? membershipRoutes : signInRoutes;
   const routes = viewer ? listPermittedRoutes(viewer.member) : authRoutes;
 
@@ -44,6 +47,7 @@ function StackNavigator() {
       theme={navigationTheme}
       // Sign-in leaves the URL alone, so a link that needs it opens afterwards.
       linking={viewer ? linking : undefined}
+      onReady={() => setIsReady(true)}
       documentTitle={{
         formatter: options => [options?.title, t('common.appName')].filter(Boolean).join(' · '),
       }}
@@ -61,6 +65,7 @@ function StackNavigator() {
           ))}
         </Stack.Navigator>
       </Portal.Host>
+      {viewer && isReady ? <NotificationPressHandler /> : null}
     </NavigationContainer>
   );
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../../components/ActionButton';
 import { useConfirmation } from '../../../components/ConfirmationProvider';
 import { EmptyView } from '../../../components/EmptyView';
-import { QueryPlaceholder } from '../../../components/QueryPlaceholder';
+import { PlaceholderPage } from '../../../components/PlaceholderPage';
 import { useLeaveTypes, useRemoveLeaveType, useSaveLeaveType } from '../../../queries/leave';
 import { showErrorToast, showToast } from '../../../utils/toast';
 import { LeaveTypeForm } from './LeaveTypeForm';
@@ -14,7 +14,7 @@ export function EditLeaveTypeScreen({ route }) {
   const leaveType = typesQuery.data?.items.find(({ id }) => id === route.params.id);
 
   if (!typesQuery.data) {
-    return <QueryPlaceholder query={typesQuery} />;
+    return <PlaceholderPage query={typesQuery} />;
   }
   if (!leaveType) {
     return <EmptyView title={t('errors.not_found')} />;

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { FormPage } from '../../../components/form/FormPage';
 import { FormTextInput } from '../../../components/form/FormTextInput';
-import { QueryPlaceholder } from '../../../components/QueryPlaceholder';
+import { PlaceholderPage } from '../../../components/PlaceholderPage';
 import { useApiForm } from '../../../hooks/useApiForm';
 import { usePolicy, useSavePolicy } from '../../../queries/leave';
 import { typography } from '../../../theme/tokens';
@@ -13,7 +13,7 @@ export function EditPolicyScreen({ navigation }) {
   const policyQuery = usePolicy();
 
   if (!policyQuery.data) {
-    return <QueryPlaceholder query={policyQuery} />;
+    return <PlaceholderPage query={policyQuery} />;
   }
   return <PolicyForm policy={policyQuery.data} onSaved={navigation.goBack} />;
 }

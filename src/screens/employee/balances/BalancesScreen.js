@@ -58,7 +58,11 @@ function TrackedBalance({ balance }) {
     <View style={styles.section}>
       <SectionHeader
         title={balance.leaveTypeName}
-        action={{ label: t('screens.Statement'), onPress: () => openStatement(balance) }}
+        action={{
+          label: t('screens.Statement'),
+          accessibilityLabel: t('leave.statement.open', balance),
+          onPress: () => openStatement(balance),
+        }}
       />
       {/* A screen reader reads the figures one by one, and uses the header's link. */}
       <Pressable

@@ -29,8 +29,8 @@ export function ProjectionSheet({ title, balance, onClose }) {
         date={date}
         title={formatFullDate(date)}
         caption={t('leave.projection.range')}
-        previous={{ label: t('leave.projection.earlier'), date: addMonthsToDate(date, -1) }}
-        next={{ label: t('leave.projection.later'), date: addMonthsToDate(date, 1) }}
+        previous={{ label: t('common.previousMonth'), date: addMonthsToDate(date, -1) }}
+        next={{ label: t('common.nextMonth'), date: addMonthsToDate(date, 1) }}
         onChange={selectedDate => setDate(clampDate(selectedDate))}
       />
       <QueryView query={projectionQuery}>

@@ -1,12 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { AppText } from '../../../components/AppText';
 import { ListItem } from '../../../components/ListItem';
 import { ListSection } from '../../../components/ListSection';
-import { Page } from '../../../components/Page';
+import { PageHeading } from '../../../components/PageHeading';
+import { PlaceholderPage } from '../../../components/PlaceholderPage';
 import { QueryList } from '../../../components/QueryList';
-import { QueryPlaceholder } from '../../../components/QueryPlaceholder';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { useBalance, useStatement } from '../../../queries/leave';
 import { useHasPermission, useViewer } from '../../../queries/viewer';
@@ -24,23 +22,14 @@ export function StatementScreen({ route }) {
   const balance = balanceQuery.data;
 
   if (!hasDisplayableData(balanceQuery)) {
-    return (
-      <Page>
-        <QueryPlaceholder query={balanceQuery} />
-      </Page>
-    );
+    return <PlaceholderPage query={balanceQuery} />;
   }
   return (
     <QueryList
       query={statementQuery}
       header={
         <>
-          <View>
-            <AppText variant="title" role="heading">
-              {balance.leaveTypeName}
-            </AppText>
-            <AppText variant="detail">{balance.fullName}</AppText>
-          </View>
+          <PageHeading title={balance.leaveTypeName} subtitle={balance.fullName} />
           <BalanceSummary balance={balance} />
           {balance.requiresBalance ? <BalanceActions balance={balance} /> : null}
           <SectionHeader title={t('leave.statement.history')} />
@@ -58,40 +47,40 @@ export function StatementScreen({ route }) {
 
 function BalanceActions({ balance }) {
   const { t } = useTranslation();
-  const [openSheet, setOpenSheet] = useState(null);
+  const [sheetName, setSheetName] = useState(null);
   const canEdit = useHasPermission('org.manage');
   const isOwnBalance = useViewer().member.id === balance.memberId;
   const hasOwnRate = balance.ownAccrualDaysPerMonth !== null || balance.ownCapDays !== null;
   const projectionTitle = t(isOwnBalance ? 'leave.projection.ownTitle' : 'leave.projection.title');
-  const sheetProps = { balance, onClose: () => setOpenSheet(null) };
+  const sheetProps = { balance, onClose: () => setSheetName(null) };
 
   return (
     <ListSection>
       <ListItem
         icon="trending-up"
         title={projectionTitle}
-        onPress={() => setOpenSheet('projection')}
+        onPress={() => setSheetName('projection')}
       />
       {canEdit ? (
         <>
           <ListItem
             icon="edit-2"
             title={t('leave.adjustment.title')}
-            onPress={() => setOpenSheet('adjustment')}
+            onPress={() => setSheetName('adjustment')}
           />
           <ListItem
             icon="sliders"
             title={t('leave.memberRate.title')}
             value={t(hasOwnRate ? 'leave.memberRate.isSet' : 'common.none')}
-            onPress={() => setOpenSheet('memberRate')}
+            onPress={() => setSheetName('memberRate')}
           />
         </>
       ) : null}
-      {openSheet === 'projection' ? (
+      {sheetName === 'projection' ? (
         <ProjectionSheet {...sheetProps} title={projectionTitle} />
       ) : null}
-      {openSheet === 'adjustment' ? <AdjustmentSheet {...sheetProps} /> : null}
-      {openSheet === 'memberRate' ? <MemberRateSheet {...sheetProps} /> : null}
+      {sheetName === 'adjustment' ? <AdjustmentSheet {...sheetProps} /> : null}
+      {sheetName === 'memberRate' ? <MemberRateSheet {...sheetProps} /> : null}
     </ListSection>
   );
 }

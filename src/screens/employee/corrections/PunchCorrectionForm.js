@@ -2,7 +2,7 @@ import { findTimesViolation, getPunchHours } from '@hourwell/domain/punches/corr
 import { isPunchOutOverdue } from '@hourwell/domain/punches/forgottenPunch';
 import { getEnteredTimes, getInitialEntry } from '@hourwell/domain/punches/timeEntry';
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DetailLines } from '../../../components/DetailLines';
 import { FieldRow } from '../../../components/form/FieldRow';
@@ -20,7 +20,14 @@ import { usePunchChangeForm } from './usePunchChangeForm';
 import { useTimeLines } from './useTimeLines';
 
 /** Changes `punch`, or adds a punch without it. One end of `defaultTimes` can be null. */
-export function PunchCorrectionForm({ memberId, fullName, punch, defaultTimes, conflictIds }) {
+export function PunchCorrectionForm({
+  memberId,
+  fullName,
+  punch,
+  defaultTimes,
+  conflictIds,
+  initialReason,
+}) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { member: viewer, org } = useViewer();
@@ -49,6 +56,14 @@ export function PunchCorrectionForm({ memberId, fullName, punch, defaultTimes, c
     savedText: t('corrections.saved'),
     onSuccess: navigation.goBack,
   });
+
+  // Not a default value: the user typed it, so leaving the screen has to ask first.
+  const { setValue } = form;
+  useEffect(() => {
+    if (initialReason) {
+      setValue('reason', initialReason, { shouldDirty: true });
+    }
+  }, [initialReason, setValue]);
 
   const values = form.watch();
   const times = getTimes(values);

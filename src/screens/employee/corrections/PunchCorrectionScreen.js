@@ -1,8 +1,7 @@
 import { getProposedTimes } from '@hourwell/domain/punches/flags';
 import { getMissingPunchTimes } from '@hourwell/domain/punches/timeEntry';
 import { instantSchema } from '@hourwell/domain/schemas';
-import { Page } from '../../../components/Page';
-import { QueryPlaceholder } from '../../../components/QueryPlaceholder';
+import { PlaceholderPage } from '../../../components/PlaceholderPage';
 import { useDateParam } from '../../../hooks/useDateParam';
 import { usePunch } from '../../../queries/punches';
 import { useTimesheet } from '../../../queries/timesheets';
@@ -12,35 +11,28 @@ import { PunchCorrectionForm } from './PunchCorrectionForm';
 
 /**
  * Params are `{ punchId }` or `{ memberId?, date? }`. A conflict adds its suggested `inAt` and
- * `outAt`, and the comma-separated `conflictIds` that saving settles.
+ * `outAt`, and the comma-separated `conflictIds` that saving settles. `reason` prefills that field.
  */
 export function PunchCorrectionScreen({ route: { params = {} } }) {
   const { member } = useViewer();
   const [inAt, outAt] = [params.inAt, params.outAt].map(text => instantSchema.safeParse(text).data);
-  const conflictProps = {
+  const formProps = {
     suggestedTimes: inAt || outAt ? { inAt, outAt } : undefined,
     conflictIds: params.conflictIds?.split(','),
+    initialReason: params.reason,
   };
 
   return params.punchId ? (
-    <ExistingPunchForm punchId={params.punchId} {...conflictProps} />
+    <ExistingPunchForm punchId={params.punchId} {...formProps} />
   ) : (
-    <MissingPunchForm memberId={params.memberId ?? member.id} {...conflictProps} />
+    <MissingPunchForm memberId={params.memberId ?? member.id} {...formProps} />
   );
 }
 
-function FormPlaceholder({ query }) {
-  return (
-    <Page>
-      <QueryPlaceholder query={query} />
-    </Page>
-  );
-}
-
-function ExistingPunchForm({ punchId, suggestedTimes, conflictIds }) {
+function ExistingPunchForm({ punchId, suggestedTimes, ...formProps }) {
   const punchQuery = usePunch(punchId);
   if (!hasDisplayableData(punchQuery)) {
-    return <FormPlaceholder query={punchQuery} />;
+    return <PlaceholderPage query={punchQuery} />;
   }
 
   const punch = punchQuery.data;
@@ -50,17 +42,17 @@ function ExistingPunchForm({ punchId, suggestedTimes, conflictIds }) {
       fullName={punch.fullName}
       punch={punch}
       defaultTimes={suggestedTimes ?? getProposedTimes(punch)}
-      conflictIds={conflictIds}
+      {...formProps}
     />
   );
 }
 
-function MissingPunchForm({ memberId, suggestedTimes, conflictIds }) {
+function MissingPunchForm({ memberId, suggestedTimes, ...formProps }) {
   const { org } = useViewer();
   const [date] = useDateParam();
   const timesheetQuery = useTimesheet(memberId, { from: date, to: date });
   if (!hasDisplayableData(timesheetQuery)) {
-    return <FormPlaceholder query={timesheetQuery} />;
+    return <PlaceholderPage query={timesheetQuery} />;
   }
 
   const { fullName, dailyTotals } = timesheetQuery.data;
@@ -69,7 +61,7 @@ function MissingPunchForm({ memberId, suggestedTimes, conflictIds }) {
       memberId={memberId}
       fullName={fullName}
       defaultTimes={suggestedTimes ?? getMissingPunchTimes(dailyTotals[0], org.timezone)}
-      conflictIds={conflictIds}
+      {...formProps}
     />
   );
 }

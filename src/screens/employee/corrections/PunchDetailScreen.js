@@ -1,18 +1,20 @@
+import { formatDate } from '@hourwell/domain/format';
 import { getPunchHours } from '@hourwell/domain/punches/corrections';
 import { getProposedTimes } from '@hourwell/domain/punches/flags';
+import { getDateInZone } from '@hourwell/domain/time';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { ListItem } from '../../../components/ListItem';
 import { ListSection } from '../../../components/ListSection';
 import { Page } from '../../../components/Page';
+import { PageHeading } from '../../../components/PageHeading';
 import { QueryView } from '../../../components/QueryView';
 import { StatusLabel } from '../../../components/StatusLabel';
 import { TimeZoneNote } from '../../../components/TimeZoneNote';
-import { useFormat } from '../../../hooks/useFormat';
 import { usePunchFormat } from '../../../hooks/usePunchFormat';
 import { usePunch } from '../../../queries/punches';
 import { useViewer } from '../../../queries/viewer';
 import { RequestListItem } from '../requests/RequestListItem';
-import { DetailHeading } from './DetailHeading';
 import { PunchActions } from './PunchActions';
 import { PunchHistorySection } from './PunchHistorySection';
 import { PunchSummary } from './PunchSummary';
@@ -58,15 +60,13 @@ function PunchStatusLabel({ punch }) {
 function PunchDetail({ punch, isOwn }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatInstantDate } = useFormat();
+  const date = getDateInZone(getProposedTimes(punch).inAt, useViewer().org.timezone);
 
   return (
     <>
-      <DetailHeading
-        title={isOwn ? formatInstantDate(getProposedTimes(punch).inAt) : punch.fullName}
-      >
+      <PageHeading title={isOwn ? formatDate(date) : punch.fullName}>
         <PunchStatusLabel punch={punch} />
-      </DetailHeading>
+      </PageHeading>
       <PunchSummary punch={punch} />
       {punch.pendingRequests.length > 0 ? (
         <ListSection title={t('requests.pending')}>
@@ -80,6 +80,13 @@ function PunchDetail({ punch, isOwn }) {
         </ListSection>
       ) : null}
       <PunchHistorySection punch={punch} />
+      <ListSection>
+        <ListItem
+          icon="list"
+          title={t('corrections.openTimesheet')}
+          onPress={() => navigation.navigate('Timesheet', { memberId: punch.memberId, date })}
+        />
+      </ListSection>
       <TimeZoneNote />
     </>
   );

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import { HistoryItem } from '../../../components/HistoryItem';
 import { ListSection } from '../../../components/ListSection';
 import { useFormat } from '../../../hooks/useFormat';
 import { usePunchFormat } from '../../../hooks/usePunchFormat';
-import { HistoryItem } from './HistoryItem';
 
 function OriginalItem({ punch: { history, deviceInAt, deviceOutAt } }) {
   const { t } = useTranslation();

@@ -1,9 +1,7 @@
 import { formatDate } from '@hourwell/domain/format';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../../components/AppText';
+import { PageHeading } from '../../../components/PageHeading';
 import { useViewer } from '../../../queries/viewer';
-import { spacing } from '../../../theme/tokens';
 
 /** Accepts both "José Sample" and "Sample, José". */
 function getGivenName(fullName) {
@@ -15,15 +13,9 @@ export function Greeting() {
   const { member, org, today } = useViewer();
 
   return (
-    <View style={styles.greeting}>
-      <AppText variant="title" role="heading">
-        {t('home.greeting', { name: getGivenName(member.fullName) })}
-      </AppText>
-      <AppText variant="detail">{`${formatDate(today, 'EEEE d MMMM')} · ${org.name}`}</AppText>
-    </View>
+    <PageHeading
+      title={t('home.greeting', { name: getGivenName(member.fullName) })}
+      subtitle={`${formatDate(today, 'EEEE d MMMM')} · ${org.name}`}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  greeting: { gap: 2, paddingHorizontal: spacing.xs },
-});

@@ -7,15 +7,18 @@ import { useHasPermission } from '../../../queries/viewer';
 import { BalancesSection } from '../balances/BalancesSection';
 import { MessagesMenuItem } from '../messages/MessagesMenuItem';
 import { NotificationBell } from '../notifications/NotificationBell';
+import { NotificationsBanner } from '../notifications/NotificationsBanner';
 import { PunchPanel } from '../punch/PunchPanel';
 import { Greeting } from './Greeting';
-import { HomeMenu } from './HomeMenu';
+import { ManagerMenu } from './ManagerMenu';
+import { PersonalMenu } from './PersonalMenu';
 import { SetupSection } from './SetupSection';
 import { WaitingSection } from './WaitingSection';
 
 export function HomeScreen() {
   const punchStateQuery = usePunchState();
   const canManageOrg = useHasPermission('org.manage');
+  const canManageTeam = useHasPermission('team.manage');
   const canDecide = useHasPermission('requests.decide');
 
   return (
@@ -25,15 +28,18 @@ export function HomeScreen() {
       </TopBar>
       <Page>
         <Greeting />
-        <StaleDataCallout query={punchStateQuery} />
-        {canManageOrg ? <SetupSection /> : null}
         {canDecide ? <WaitingSection /> : null}
         <PunchPanel />
+        {/* These appear late, so above the panel they would move its button under the thumb. */}
+        <StaleDataCallout query={punchStateQuery} />
+        {canManageOrg ? <SetupSection /> : null}
+        <NotificationsBanner />
         <ListSection>
           <MessagesMenuItem />
         </ListSection>
+        {canManageTeam ? <ManagerMenu /> : null}
         <BalancesSection />
-        <HomeMenu />
+        <PersonalMenu />
       </Page>
     </>
   );

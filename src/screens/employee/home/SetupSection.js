@@ -24,12 +24,21 @@ export function SetupSection() {
         />
       ) : null}
       {needsPeople ? (
-        <MenuItem
-          routeName="InviteMember"
-          icon="user-plus"
-          title={t('home.invitePeople')}
-          description={t('home.invitePeopleHint')}
-        />
+        <>
+          {' '}
+          <MenuItem
+            routeName="InviteMember"
+            icon="user-plus"
+            title={t('home.invitePeople')}
+            description={t('home.invitePeopleHint')}
+          />
+          <MenuItem
+            routeName="ImportStaff"
+            icon="upload"
+            title={t('home.importStaff')}
+            description={t('home.importStaffHint')}
+          />
+        </>
       ) : null}
     </ListSection>
   );

@@ -4,7 +4,7 @@ import { InitialsAvatar } from '../../../components/InitialsAvatar';
 import { ListItem } from '../../../components/ListItem';
 import { StatusLabel } from '../../../components/StatusLabel';
 
-export const ABSENCE_TONES = { approved: 'success', pending: 'warning' };
+export const ABSENCE_TONES = { approved: 'info', pending: 'warning' };
 
 /** The absence of a teammate has no id. */
 export function getAbsenceKey({ memberId, startDate, halfDayPart }) {

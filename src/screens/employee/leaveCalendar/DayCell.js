@@ -6,7 +6,7 @@ import { useIsWideWindow } from '../../../hooks/useLayout';
 import { colors, radii, spacing, toneColors } from '../../../theme/tokens';
 import { ABSENCE_TONES } from './AbsenceItem';
 
-export const HOLIDAY_TONE = 'info';
+export const HOLIDAY_TONE = 'neutral';
 
 /** Returns `{ tone, text, count }` for the holiday and each non-zero count of `day`. */
 function listMarkers(t, { approvedCount, pendingCount, holidayName }) {
@@ -63,7 +63,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     minHeight: 48,
     alignItems: 'center',
-    paddingVertical: spacing.xs,
+    padding: spacing.xs,
     borderRadius: radii.md,
     borderWidth: 1,
     borderColor: colors.surface,

@@ -33,8 +33,8 @@ export function LeaveCalendarScreen({ navigation }) {
       <DateStepper
         date={date}
         title={formatDate(date, 'MMMM yyyy')}
-        previous={{ label: t('leaveCalendar.previousMonth'), date: addMonthsToDate(date, -1) }}
-        next={{ label: t('leaveCalendar.nextMonth'), date: addMonthsToDate(date, 1) }}
+        previous={{ label: t('common.previousMonth'), date: addMonthsToDate(date, -1) }}
+        next={{ label: t('common.nextMonth'), date: addMonthsToDate(date, 1) }}
         onChange={setDate}
       />
       {canReadAllTeams ? <TeamFilter team={team} onChange={setTeam} /> : null}
@@ -50,7 +50,7 @@ export function LeaveCalendarScreen({ navigation }) {
           onPress: () => navigation.navigate(formRouteName, { date }),
         }}
       />
-      {holidayName ? <Callout tone="info" icon="flag" text={holidayName} /> : null}
+      {holidayName ? <Callout icon="flag" text={holidayName} /> : null}
     </>
   );
 

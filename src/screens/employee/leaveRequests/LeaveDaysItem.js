@@ -9,8 +9,6 @@ import { ListItem } from '../../../components/ListItem';
 import { StatusLabel } from '../../../components/StatusLabel';
 import { colors, spacing } from '../../../theme/tokens';
 
-const TONE_BY_STATUS = { counted: 'accent', day_off: 'neutral', holiday: 'info' };
-
 /** The days of a request or of its preview. The row opens into the dates behind the figure. */
 export function LeaveDaysItem({ request: { days, dates, halfDayPart }, ...listItemProps }) {
   const [isExpanded, setIsExpanded] = useState(false);
@@ -48,7 +46,7 @@ function DateRow({ item: { date, days, status, holidayName }, halfDayPart }) {
       </AppText>
       <View style={styles.status}>
         <StatusLabel
-          tone={TONE_BY_STATUS[status]}
+          tone={status === 'counted' ? 'accent' : 'neutral'}
           label={t(`leaveRequests.dateStatuses.${labelKey}`, { holidayName })}
         />
       </View>

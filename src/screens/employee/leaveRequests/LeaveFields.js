@@ -9,15 +9,15 @@ import { FormTextInput } from '../../../components/form/FormTextInput';
 import { useMemberBalances } from '../../../queries/leave';
 import { useViewer } from '../../../queries/viewer';
 
-/** `values` are the current values of `form`. */
-export function LeaveFields({ form, values, leaveTypes }) {
+/** `values` are the current values of `form`. With `isMemberMissing`, no balance is shown. */
+export function LeaveFields({ form, values, leaveTypes, isMemberMissing }) {
   const { t } = useTranslation();
   const { member } = useViewer();
   const balances = useMemberBalances(values.memberId ?? member.id).data?.items;
 
   function describeBalance(leaveTypeId) {
     const balance = balances?.find(item => item.leaveTypeId === leaveTypeId);
-    if (!balance) {
+    if (!balance || isMemberMissing) {
       return undefined;
     }
     return balance.requiresBalance

@@ -8,6 +8,7 @@ import { useApiForm } from '../../../hooks/useApiForm';
 import { useDateParam } from '../../../hooks/useDateParam';
 import { getErrorText } from '../../../i18n/errorText';
 import { useLeavePreview, useSubmitLeaveRequest } from '../../../queries/leaveRequests';
+import { useIsOnline } from '../../../stores/device';
 import { showToast } from '../../../utils/toast';
 import { LeaveFields } from './LeaveFields';
 import { LeavePreview } from './LeavePreview';
@@ -22,6 +23,7 @@ function describeRefusal(t, refusal) {
 export function LeaveForm({ leaveTypes, initialTypeId, memberChoice }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isOnline = useIsOnline();
   const [date] = useDateParam();
 
   function buildInput({ memberId, ...values }) {
@@ -61,7 +63,7 @@ export function LeaveForm({ leaveTypes, initialTypeId, memberChoice }) {
     <FormPage
       form={form}
       submitLabel={t(isRecording ? 'screens.RecordLeave' : 'leaveRequests.submit')}
-      blockedReason={refusal ? describeRefusal(t, refusal) : undefined}
+      blockedReason={isOnline ? refusal && describeRefusal(t, refusal) : t('errors.offline')}
     >
       {memberChoice === 'none' ? null : (
         <FormMemberSelect
@@ -72,8 +74,13 @@ export function LeaveForm({ leaveTypes, initialTypeId, memberChoice }) {
           noneLabel={memberChoice === 'optional' ? t('leaveRequests.myself') : undefined}
         />
       )}
-      <LeaveFields form={form} values={values} leaveTypes={leaveTypes} />
-      {isComplete ? (
+      <LeaveFields
+        form={form}
+        values={values}
+        leaveTypes={leaveTypes}
+        isMemberMissing={isRecording && !values.memberId}
+      />
+      {isComplete && isOnline ? (
         <QueryView query={previewQuery}>{preview => <LeavePreview preview={preview} />}</QueryView>
       ) : null}
     </FormPage>

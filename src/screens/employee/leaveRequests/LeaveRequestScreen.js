@@ -2,10 +2,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../../components/ActionButton';
 import { ButtonRow } from '../../../components/ButtonRow';
-import { InitialsAvatar } from '../../../components/InitialsAvatar';
 import { ListItem } from '../../../components/ListItem';
 import { ListSection } from '../../../components/ListSection';
 import { Page } from '../../../components/Page';
+import { PageHeading } from '../../../components/PageHeading';
 import { QueryView } from '../../../components/QueryView';
 import { RequestStateLabel } from '../../../components/RequestStateLabel';
 import { TimeZoneNote } from '../../../components/TimeZoneNote';
@@ -49,13 +49,10 @@ function LeaveDetails({ request }) {
 
   return (
     <>
+      <PageHeading title={leaveTypeName} subtitle={fullName}>
+        <RequestStateLabel state={state} />
+      </PageHeading>
       <ListSection>
-        <ListItem
-          title={fullName}
-          description={leaveTypeName}
-          left={<InitialsAvatar name={fullName} />}
-          right={<RequestStateLabel state={state} />}
-        />
         <LeaveDaysItem title={formatLeaveDates(request)} request={request} />
         {reason ? <ListItem title={t('leaveRequests.reason')} description={reason} /> : null}
       </ListSection>

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../../components/AppText';
-import { ListItem } from '../../../components/ListItem';
+import { HistoryItem } from '../../../components/HistoryItem';
 import { ListSection } from '../../../components/ListSection';
 import { useFormat } from '../../../hooks/useFormat';
 import { ApproversItem } from './ApproversItem';
@@ -22,17 +21,14 @@ export function LeaveTimeline({ request: { state, timeline, approvers } }) {
   return (
     <ListSection title={t('leaveRequests.timeline')}>
       {timeline.map(({ id, kind, actorName, days, comment, createdAt, isSelfDecision }) => (
-        <ListItem
+        <HistoryItem
           key={id}
           icon={ICON_BY_KIND[kind]}
           title={t(`leaveRequests.events.${kind}`, { actorName, days })}
-          description={formatDateTime(createdAt)}
-        >
-          {isSelfDecision ? (
-            <AppText variant="detail">{t('leaveRequests.selfDecision')}</AppText>
-          ) : null}
-          {comment ? <AppText>{t('decision.quotedComment', { comment })}</AppText> : null}
-        </ListItem>
+          quote={comment}
+          caption={formatDateTime(createdAt)}
+          isSelfReviewed={isSelfDecision}
+        />
       ))}
       {state === 'pending' ? (
         <ApproversItem icon="clock" title={t('leaveRequests.waitingFor')} approvers={approvers} />

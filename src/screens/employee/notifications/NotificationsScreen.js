@@ -1,10 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../../components/ActionButton';
-import { AppText } from '../../../components/AppText';
-import { ListItem } from '../../../components/ListItem';
 import { QueryList } from '../../../components/QueryList';
-import { StatusLabel } from '../../../components/StatusLabel';
-import { useFormat } from '../../../hooks/useFormat';
 import { useOpenLink } from '../../../hooks/useOpenLink';
 import {
   useMarkNotificationsRead,
@@ -12,10 +8,10 @@ import {
   useUnreadNotificationCount,
 } from '../../../queries/notifications';
 import { showErrorToast } from '../../../utils/toast';
+import { NotificationItem } from './NotificationItem';
 
 export function NotificationsScreen() {
   const { t } = useTranslation();
-  const { formatDateTime } = useFormat();
   const openLink = useOpenLink();
   const notificationsQuery = useNotifications();
   const unreadCount = useUnreadNotificationCount();
@@ -31,17 +27,7 @@ export function NotificationsScreen() {
       query={notificationsQuery}
       empty={{ icon: 'bell', title: t('notifications.empty'), text: t('notifications.emptyHint') }}
       renderItem={({ item }) => (
-        <ListItem
-          title={item.title}
-          description={item.body}
-          right={
-            item.readAt ? null : <StatusLabel tone="accent" label={t('notifications.unread')} />
-          }
-          hasChevron={Boolean(item.readAt)}
-          onPress={() => openNotification(item)}
-        >
-          <AppText variant="caption">{formatDateTime(item.createdAt)}</AppText>
-        </ListItem>
+        <NotificationItem notification={item} onPress={() => openNotification(item)} />
       )}
       footer={
         unreadCount > 0 ? (

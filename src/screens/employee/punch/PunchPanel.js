@@ -2,16 +2,12 @@ import { Panel } from '../../../components/Panel';
 import { TimeZoneNote } from '../../../components/TimeZoneNote';
 import { ForgottenPunchCallout } from '../corrections/ForgottenPunchCallout';
 import { WeekProgress } from '../timesheet/WeekProgress';
-import { NotificationsBanner } from './NotificationsBanner';
 import { PunchButton } from './PunchButton';
 import { PunchStatus } from './PunchStatus';
 import { QueuedTaps } from './QueuedTaps';
-import { useNotificationPresses } from './useNotificationPresses';
 
 /** Home's punch button, with the member's state, week and unsent taps. */
 export function PunchPanel() {
-  useNotificationPresses();
-
   return (
     <>
       <ForgottenPunchCallout />
@@ -22,7 +18,6 @@ export function PunchPanel() {
         <TimeZoneNote />
       </Panel>
       <QueuedTaps />
-      <NotificationsBanner />
     </>
   );
 }

@@ -4,16 +4,16 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { RunningTimer } from '../../../components/RunningTimer';
 import { StatusLabel } from '../../../components/StatusLabel';
+import { useFormat } from '../../../hooks/useFormat';
 import { usePunchState } from '../../../queries/punches';
 import { usePunchedInAt } from '../../../stores/punchQueue';
 import { colors, spacing } from '../../../theme/tokens';
 import { PunchNoteLink } from './PunchNoteLink';
-import { usePunchTimeFormat } from './usePunchTimeFormat';
 
 /** Has the same height punched in and out, so that a tap never moves the button below it. */
 export function PunchStatus() {
   const { t } = useTranslation();
-  const formatPunchTime = usePunchTimeFormat();
+  const { formatRecentTime } = useFormat();
   const punchState = usePunchState().data;
   const punchedInAt = usePunchedInAt();
   const openPunch = punchState?.openPunch;
@@ -25,7 +25,7 @@ export function PunchStatus() {
           {punchedInAt ? (
             <StatusLabel
               tone="success"
-              label={t('punches.punchedInSince', { time: formatPunchTime(punchedInAt) })}
+              label={t('punches.punchedInSince', { time: formatRecentTime(punchedInAt) })}
             />
           ) : (
             <StatusLabel label={t(punchState ? 'punches.punchedOut' : 'punches.stateUnknown')} />
@@ -34,15 +34,15 @@ export function PunchStatus() {
         <PunchNoteLink />
       </View>
       {punchedInAt ? (
-        <RunningTimer since={punchedInAt} variant="title" style={styles.timer} />
+        <RunningTimer since={punchedInAt} variant="timer" style={styles.timer} />
       ) : (
-        <AppText aria-hidden variant="title" style={[styles.timer, styles.stoppedTimer]}>
+        <AppText aria-hidden variant="timer" style={[styles.timer, styles.stoppedTimer]}>
           {formatDuration(0)}
         </AppText>
       )}
       {openPunch?.inFlag && openPunch.inAt === punchedInAt ? (
         <AppText variant="detail" tone="warning">
-          {t('punches.deviceTimeInReview', { time: formatPunchTime(openPunch.deviceInAt) })}
+          {t('punches.deviceTimeInReview', { time: formatRecentTime(openPunch.deviceInAt) })}
         </AppText>
       ) : null}
     </View>
@@ -54,6 +54,6 @@ const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   label: { flex: 1 },
   // The width follows the text, which leaves the note link's touch target uncovered.
-  timer: { alignSelf: 'flex-start', fontSize: 36, lineHeight: 42 },
+  timer: { alignSelf: 'flex-start' },
   stoppedTimer: { color: colors.outline },
 });

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { Callout } from '../../../components/Callout';
+import { useFormat } from '../../../hooks/useFormat';
 import { getErrorText } from '../../../i18n/errorText';
-import { usePunchTimeFormat } from './usePunchTimeFormat';
 
 export function RefusedTapCallout({ tap: { kind, deviceTime, refusal }, onDismiss }) {
   const { t } = useTranslation();
-  const formatPunchTime = usePunchTimeFormat();
-  const time = formatPunchTime(deviceTime);
+  const { formatRecentTime } = useFormat();
+  const time = formatRecentTime(deviceTime);
   const action = { label: t('common.dismiss'), onPress: onDismiss };
 
   if (refusal.code === 'tap_conflict') {

@@ -8,7 +8,8 @@ import {
 } from '../../../queries/leaveRequests';
 import { LeaveDaysItem } from '../../employee/leaveRequests/LeaveDaysItem';
 import { useLeaveDatesFormatter } from '../../employee/leaveRequests/useLeaveDatesFormatter';
-import { LeaveImpact } from './LeaveImpact';
+import { BalanceChangeItem } from './BalanceChangeItem';
+import { TeamImpactSection } from './TeamImpactSection';
 
 /** `request` is a list item, which is shown until the request's live detail has loaded. */
 export function LeaveDecisionSheet({ request: listedRequest, onClose }) {
@@ -16,6 +17,8 @@ export function LeaveDecisionSheet({ request: listedRequest, onClose }) {
   const request = useLeaveRequest(listedRequest.id).data ?? listedRequest;
   const impactQuery = useLeaveImpact(request.id);
   const decideRequest = useDecideLeaveRequest(request.id);
+  const isPending = request.state === 'pending';
+  const balance = impactQuery.data?.balance;
 
   return (
     <DecisionSheet
@@ -31,9 +34,10 @@ export function LeaveDecisionSheet({ request: listedRequest, onClose }) {
           description={request.reason}
           request={request}
         />
+        {isPending && balance ? <BalanceChangeItem request={request} balance={balance} /> : null}
       </ListSection>
-      {request.state === 'pending' ? (
-        <QueryView query={impactQuery}>{impact => <LeaveImpact impact={impact} />}</QueryView>
+      {isPending ? (
+        <QueryView query={impactQuery}>{impact => <TeamImpactSection impact={impact} />}</QueryView>
       ) : null}
     </DecisionSheet>
   );

@@ -5,7 +5,7 @@ import { AppText } from '../../../components/AppText';
 import { InitialsAvatar } from '../../../components/InitialsAvatar';
 import { ListItem } from '../../../components/ListItem';
 import { colors, spacing } from '../../../theme/tokens';
-import { BalanceStatus } from '../../employee/balances/BalanceListItem';
+import { BalanceStatus } from '../../employee/balances/BalanceStatus';
 import { describeBalance } from '../../employee/balances/balanceText';
 import { useOpenStatement } from '../../employee/balances/useOpenStatement';
 

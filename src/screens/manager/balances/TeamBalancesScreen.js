@@ -6,8 +6,7 @@ import { InitialsAvatar } from '../../../components/InitialsAvatar';
 import { Page } from '../../../components/Page';
 import { QueryList } from '../../../components/QueryList';
 import { QueryView } from '../../../components/QueryView';
-import { SearchInput } from '../../../components/SearchInput';
-import { TeamFilter } from '../../../components/TeamFilter';
+import { StaffFilters } from '../../../components/StaffFilters';
 import { useIsWideWindow } from '../../../hooks/useLayout';
 import { useLeaveTypes, useTeamBalances } from '../../../queries/leave';
 import { spacing } from '../../../theme/tokens';
@@ -79,24 +78,29 @@ function BalanceFilters({ leaveTypes, filters, onChange }) {
   const views = Object.keys(PARAMS_BY_VIEW);
 
   return (
-    <View style={styles.filters}>
-      <View style={styles.filterGroup}>
-        <SearchInput onSearch={search => onChange({ search })} />
-        <TeamFilter team={filters.team} onChange={team => onChange({ team })} />
+    <>
+      <StaffFilters
+        team={filters.team}
+        onTeamChange={team => onChange({ team })}
+        onSearch={search => onChange({ search })}
+      />
+      <View style={styles.tabRow}>
+        <View style={styles.tabs}>
+          <FilterTabs
+            options={leaveTypes.map(({ id, name }) => ({ value: id, label: name }))}
+            value={filters.leaveTypeId}
+            onChange={leaveTypeId => onChange({ leaveTypeId })}
+          />
+        </View>
+        <View style={styles.tabs}>
+          <FilterTabs
+            options={views.map(value => ({ value, label: t(`leave.team.views.${value}`) }))}
+            value={filters.view}
+            onChange={view => onChange({ view })}
+          />
+        </View>
       </View>
-      <View style={styles.filterGroup}>
-        <FilterTabs
-          options={leaveTypes.map(({ id, name }) => ({ value: id, label: name }))}
-          value={filters.leaveTypeId}
-          onChange={leaveTypeId => onChange({ leaveTypeId })}
-        />
-        <FilterTabs
-          options={views.map(value => ({ value, label: t(`leave.team.views.${value}`) }))}
-          value={filters.view}
-          onChange={view => onChange({ view })}
-        />
-      </View>
-    </View>
+    </>
   );
 }
 
@@ -105,11 +109,16 @@ function MemberBalanceItem({ member: { fullName, balances }, leaveTypeId }) {
 
   // A type that was just added is missing until the list has refetched.
   return balance ? (
-    <BalanceListItem balance={balance} title={fullName} left={<InitialsAvatar name={fullName} />} />
+    <BalanceListItem
+      balance={balance}
+      title={fullName}
+      left={<InitialsAvatar name={fullName} />}
+      hasChevron={false}
+    />
   ) : null;
 }
 
 const styles = StyleSheet.create({
-  filters: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  filterGroup: { flexGrow: 1, flexShrink: 1, flexBasis: 280, gap: spacing.sm },
+  tabRow: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  tabs: { flexGrow: 1, flexShrink: 1, flexBasis: 280 },
 });

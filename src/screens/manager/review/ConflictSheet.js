@@ -2,8 +2,10 @@ import { dismissalSchema } from '@hourwell/domain/punches/schemas';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../../components/ActionButton';
-import { FormSheet } from '../../../components/form/FormSheet';
+import { ButtonRow } from '../../../components/ButtonRow';
+import { FormFailure } from '../../../components/form/FormFailure';
 import { FormTextInput } from '../../../components/form/FormTextInput';
+import { ModalSheet } from '../../../components/ModalSheet';
 import { useApiForm } from '../../../hooks/useApiForm';
 import { usePunchFormat } from '../../../hooks/usePunchFormat';
 import { useDismissConflict } from '../../../queries/punchReviews';
@@ -36,22 +38,17 @@ export function ConflictSheet({ conflict, onClose }) {
 
   function openCorrection() {
     onClose();
-    navigation.navigate('PunchCorrection', buildCorrectionParams(conflict));
+    navigation.navigate('PunchCorrection', {
+      ...buildCorrectionParams(conflict),
+      reason: form.getValues('comment'),
+    });
   }
 
   return (
-    <FormSheet
-      form={form}
+    <ModalSheet
       title={conflict.fullName}
       subtitle={t(`conflicts.titles.${conflict.kind}`)}
-      submitLabel={t('common.dismiss')}
-      submitVariant="danger"
-      secondaryAction={
-        <ActionButton
-          label={t(suggestion.punchId ? 'corrections.edit' : 'corrections.add')}
-          onPress={openCorrection}
-        />
-      }
+      hasUnsavedInput={form.isDirty}
       onClose={onClose}
     >
       <TimesSection
@@ -73,6 +70,20 @@ export function ConflictSheet({ conflict, onClose }) {
         />
       ) : null}
       <FormTextInput form={form} name="comment" label={t('decision.comment')} />
-    </FormSheet>
+      <FormFailure form={form} />
+      <ButtonRow>
+        <ActionButton
+          variant="danger"
+          label={t('common.dismiss')}
+          disabled={form.isSubmitting}
+          onPress={form.submit}
+        />
+        <ActionButton
+          label={t(suggestion.punchId ? 'corrections.edit' : 'corrections.add')}
+          disabled={form.isSubmitting}
+          onPress={openCorrection}
+        />
+      </ButtonRow>
+    </ModalSheet>
   );
 }

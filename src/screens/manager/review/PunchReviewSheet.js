@@ -29,7 +29,10 @@ export function PunchReviewSheet({ punch, onClose }) {
 
   function openCorrection() {
     onClose();
-    navigation.navigate('PunchCorrection', { punchId: punch.id });
+    navigation.navigate('PunchCorrection', {
+      punchId: punch.id,
+      reason: form.getValues('comment'),
+    });
   }
 
   return (

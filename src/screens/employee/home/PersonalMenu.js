@@ -1,25 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { ListSection } from '../../../components/ListSection';
 import { MenuItem } from '../../../components/MenuItem';
-import { useHasPermission } from '../../../queries/viewer';
 
-export function HomeMenu() {
+export function PersonalMenu() {
   const { t } = useTranslation();
-  const canManageTeam = useHasPermission('team.manage');
 
   return (
     <>
-      {canManageTeam ? (
-        <ListSection title={t('home.team')}>
-          <MenuItem routeName="Attendance" icon="user-check" />
-          <MenuItem routeName="TeamTimesheets" icon="clipboard" />
-          <MenuItem routeName="TeamBalances" icon="layers" />
-          <MenuItem routeName="RecordLeave" icon="edit-3" />
-          <MenuItem routeName="Employees" icon="users" />
-          <MenuItem routeName="Reports" icon="bar-chart-2" />
-          <MenuItem routeName="Payroll" icon="credit-card" />
-        </ListSection>
-      ) : null}
       <ListSection title={t('home.work')}>
         <MenuItem routeName="Punch" icon="clock" />
         <MenuItem routeName="Timesheet" icon="list" />

@@ -1,36 +1,19 @@
-import { formatDays } from '@hourwell/domain/format';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/AppText';
 import { ListItem } from '../../../components/ListItem';
-import { MetricRow } from '../../../components/MetricRow';
 import { useFormat } from '../../../hooks/useFormat';
 import { TeamAbsencesSection } from '../../employee/leaveRequests/TeamAbsencesSection';
 
-export function LeaveImpact({ impact }) {
-  const { t } = useTranslation();
-  const { balance, absences, hasMoreAbsences, lowestCoverage, teamSize, shifts } = impact;
+export function TeamImpactSection({ impact }) {
+  const { absences, hasMoreAbsences, lowestCoverage, teamSize, shifts } = impact;
 
   return (
-    <>
-      {balance ? (
-        <MetricRow
-          metrics={[
-            { label: t('approvals.balanceBefore'), value: formatDays(balance.beforeDays) },
-            {
-              label: t('leaveRequests.balanceAfter'),
-              value: formatDays(balance.afterDays),
-              tone: balance.afterDays < 0 ? 'danger' : undefined,
-            },
-          ]}
-        />
+    <TeamAbsencesSection absences={absences} hasMoreAbsences={hasMoreAbsences}>
+      {lowestCoverage && teamSize > 1 ? (
+        <CoverageItem coverage={lowestCoverage} teamSize={teamSize} />
       ) : null}
-      <TeamAbsencesSection absences={absences} hasMoreAbsences={hasMoreAbsences}>
-        {lowestCoverage && teamSize > 1 ? (
-          <CoverageItem coverage={lowestCoverage} teamSize={teamSize} />
-        ) : null}
-        {shifts.length > 0 ? <ShiftsItem shifts={shifts} /> : null}
-      </TeamAbsencesSection>
-    </>
+      {shifts.length > 0 ? <ShiftsItem shifts={shifts} /> : null}
+    </TeamAbsencesSection>
   );
 }
 
