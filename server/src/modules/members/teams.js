@@ -12,13 +12,15 @@ import {
 import { assertPermission } from './access.js';
 import { MEMBER_TOPICS, applyMemberChanges } from './changes.js';
 import { assertReferencesExist } from './invitations.js';
-import { lockMembers, lockTeam, selectMembers } from './lookup.js';
+import { getMember, lockMembers, lockTeam, selectMembers } from './lookup.js';
 import { isUniqueViolation } from './storage.js';
 import { members, teams } from './tables.js';
 
 const managers = alias(members, 'managers');
 
-export function listTeams({ db, org }, query) {
+export async function listTeams(context, query) {
+  const { db, org } = context;
+  const manager = query.managerId && (await getMember(context, query.managerId));
   const isCurrentMember = and(eq(members.teamId, teams.id), ne(members.status, 'inactive'));
   const selection = db
     .select({
@@ -33,7 +35,7 @@ export function listTeams({ db, org }, query) {
     where: and(
       eq(teams.orgId, org.id),
       matchSubstring(teams.name, query.search ?? ''),
-      query.managerId && eq(teams.managerId, query.managerId),
+      manager && eq(teams.managerId, manager.id),
     ),
     sortKey: { name: teams.name, id: teams.id },
     page: query,

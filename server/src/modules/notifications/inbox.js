@@ -1,6 +1,7 @@
 import { and, eq, isNull } from 'drizzle-orm';
 import { matchAny } from '../../db/filters.js';
 import { selectPage } from '../../db/pagination.js';
+import { ForbiddenError, requireRecord } from '../../errors.js';
 import { publishPrivateChange } from '../../realtime/events.js';
 import { notifications } from './tables.js';
 
@@ -25,8 +26,21 @@ export function countUnreadNotifications(context) {
   return context.db.$count(notifications, buildUnreadFilter(context));
 }
 
+async function assertOwnNotification({ db, org, actor }, id) {
+  const [notification] = await db
+    .select({ memberId: notifications.memberId })
+    .from(notifications)
+    .where(and(eq(notifications.orgId, org.id), eq(notifications.id, id)));
+  if (requireRecord(notification, 'Notification', id).memberId !== actor.id) {
+    throw new ForbiddenError('forbidden', `Notification ${id} belongs to another member.`);
+  }
+}
+
 /** `id` and `link` each narrow which of the caller's notifications are marked. */
 export async function markNotificationsRead(context, { id, link }) {
+  if (id) {
+    await assertOwnNotification(context, id);
+  }
   await context.db
     .update(notifications)
     .set({ readAt: context.clock.now() })
