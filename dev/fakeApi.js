@@ -1,5 +1,6 @@
 // An in-memory stand-in for the API, passed to the app as its `httpAdapter`. It implements sign-in
 // and punches, and answers other GET routes from the records that a test stores in it.
+import { API_RESPONSE_HEADER } from '@hourwell/domain/apiResponse';
 import { getTapFlag } from '@hourwell/domain/punches/flags';
 import { tapSchema } from '@hourwell/domain/punches/schemas';
 import { AxiosError } from 'axios';
@@ -87,7 +88,8 @@ export function createFakeApi({ clock, member, org, logCode = console.log }) {
     await sleep(mode.delayMs);
     const [status, body] = getReply(config);
     const data = typeof body === 'string' ? body : JSON.stringify(body);
-    return { status, data, headers: {}, config };
+    const headers = mode.foreignReply ? {} : { [API_RESPONSE_HEADER]: '1' };
+    return { status, data, headers, config };
   }
 
   return { httpAdapter, mode, receivedTaps, recordsByPath };

@@ -1,3 +1,4 @@
+import { assertApiResponse } from '@hourwell/domain/apiResponse';
 import { captureRef } from 'react-native-view-shot';
 
 function startDownload(url, fileName) {
@@ -16,6 +17,7 @@ export const files = {
 
   async shareDownload({ url, headers, fileName }) {
     const response = await fetch(url, { headers });
+    assertApiResponse([...response.headers.keys()]);
     if (response.ok) {
       const objectUrl = URL.createObjectURL(await response.blob());
       startDownload(objectUrl, fileName);

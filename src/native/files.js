@@ -1,3 +1,4 @@
+import { assertApiResponse } from '@hourwell/domain/apiResponse';
 import { errorCodes, pick } from '@react-native-documents/picker';
 import ReactNativeBlobUtil from 'react-native-blob-util';
 import Share from 'react-native-share';
@@ -18,7 +19,9 @@ async function downloadFile(url, headers, path) {
   // On Android, the library sets no read timeout for a download to a file.
   const timer = setTimeout(() => request.cancel(), DOWNLOAD_TIMEOUT_MS);
   try {
-    return (await request).info().status;
+    const response = (await request).info();
+    assertApiResponse(Object.keys(response.headers));
+    return response.status;
   } finally {
     clearTimeout(timer);
   }

@@ -1,3 +1,4 @@
+import { API_RESPONSE_HEADER } from '@hourwell/domain/apiResponse';
 import ReactNativeBlobUtil from 'react-native-blob-util';
 import Share from 'react-native-share';
 import { files } from './files';
@@ -10,7 +11,9 @@ jest.mock('react-native-blob-util', () => ({
   fs: { dirs: { CacheDir: '/cache' } },
 }));
 
-const createCompletedRequest = status => Promise.resolve({ info: () => ({ status }) });
+function createCompletedRequest(status, headers = { [API_RESPONSE_HEADER]: '1' }) {
+  return Promise.resolve({ info: () => ({ status, headers }) });
+}
 
 function createStalledRequest() {
   let cancel;
@@ -44,6 +47,13 @@ test.each([
 
 test('a refused download returns its status and is not shared', async () => {
   expect(await shareDownload(createCompletedRequest(403))).toBe(403);
+  expect(Share.open).not.toHaveBeenCalled();
+});
+
+test("a captive portal's page is not shared", async () => {
+  const request = createCompletedRequest(200, { 'Content-Type': 'text/html' });
+
+  await expect(shareDownload(request)).rejects.toThrow(API_RESPONSE_HEADER);
   expect(Share.open).not.toHaveBeenCalled();
 });
 

@@ -1,18 +1,25 @@
 // `topics` name the records that a query reads or a mutation writes. A query is refetched when a
-// mutation or a realtime event names one of its topics.
+// mutation or a realtime event names one of its topics. A screen below another one refetches only
+// once it is focused again.
+import { useIsFocused } from '@react-navigation/native';
 import { onlineManager, useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
 import { ApiError } from '../services/apiClient';
-import { invalidateTopics } from '../services/queryCache';
+import { invalidateTopics } from '../services/cache/queryCache';
 import { useServices } from '../services/ServicesContext';
 
-export function useApiQuery(path, { params = {}, topics, ...options }) {
-  const { api } = useServices();
-  return useQuery({
+export function buildQueryOptions(api, path, { params = {}, topics, ...options }) {
+  return {
     queryKey: [path, params],
     queryFn: () => api.get(path, params),
     meta: { topics },
     ...options,
-  });
+  };
+}
+
+export function useApiQuery(path, options) {
+  const { api } = useServices();
+  const isFocused = useIsFocused();
+  return useQuery({ ...buildQueryOptions(api, path, options), subscribed: isFocused });
 }
 
 function mergePages({ pages }) {
@@ -22,12 +29,14 @@ function mergePages({ pages }) {
 /** Reads a paged list. `data` is the first page's body, with the `items` of all loaded pages. */
 export function useApiList(path, { params = {}, topics, ...options }) {
   const { api } = useServices();
+  const isFocused = useIsFocused();
   return useInfiniteQuery({
     queryKey: [path, params, 'pages'],
     queryFn: ({ pageParam }) => api.get(path, { ...params, cursor: pageParam }),
     initialPageParam: null,
     getNextPageParam: page => page.nextCursor,
     select: mergePages,
+    subscribed: isFocused,
     meta: { topics },
     ...options,
   });

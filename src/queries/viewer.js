@@ -1,11 +1,15 @@
 import { hasPermission } from '@hourwell/domain/permissions';
+import { useQuery } from '@tanstack/react-query';
 import { createContext, useContext } from 'react';
-import { useApiQuery } from './api';
+import { useServices } from '../services/ServicesContext';
+import { buildQueryOptions } from './api';
 
 export const ViewerContext = createContext(null);
 
+/** Also runs outside the navigator, where `useApiQuery` has no screen focus to read. */
 export function useMe() {
-  return useApiQuery('/me', { topics: ['members', 'org'] });
+  const { api } = useServices();
+  return useQuery(buildQueryOptions(api, '/me', { topics: ['members', 'org'] }));
 }
 
 /** Returns the signed-in `member`, their `org`, and `today` in the organization's time zone. */

@@ -1,5 +1,5 @@
+import { assertApiResponse } from '@hourwell/domain/apiResponse';
 import axios, { AxiosError } from 'axios';
-import { isErrorReply, isSuccessReply } from './apiReplies';
 
 const REQUEST_TIMEOUT_MS = 10_000;
 const UPLOAD_TIMEOUT_MS = 120_000;
@@ -17,12 +17,11 @@ function throwTransportError({ code, message }) {
   throw new ApiError({ code: code === AxiosError.ETIMEDOUT ? 'timeout' : 'unreachable', message });
 }
 
-function parseResponse(request, response) {
-  const { status, data } = response;
-  if (isSuccessReply(request, response)) {
-    return status === 204 ? null : data;
+function parseResponse({ status, data }) {
+  if (status >= 300) {
+    throw new ApiError({ code: 'unknown', ...data.error, status });
   }
-  throw new ApiError(isErrorReply(response) ? { ...data.error, status } : { code: 'unreachable' });
+  return status === 204 ? null : data;
 }
 
 export function createApiClient({ apiUrl, httpAdapter, files }, session) {
@@ -30,11 +29,18 @@ export function createApiClient({ apiUrl, httpAdapter, files }, session) {
     baseURL: apiUrl,
     adapter: httpAdapter,
     timeout: REQUEST_TIMEOUT_MS,
-    transitional: { clarifyTimeoutError: true },
+    responseType: 'json',
+    // Without strict parsing, a truncated body would be returned as a string.
+    transitional: { clarifyTimeoutError: true, silentJSONParsing: false },
     validateStatus: null,
+  });
+  http.interceptors.response.use(response => {
+    assertApiResponse(Object.keys(response.headers));
+    return response;
   });
   const getToken = () => session.store.getState().token;
   const buildHeaders = token => (token ? { Authorization: `Bearer ${token}` } : {});
+  let readDelay = Promise.resolve();
 
   async function sendRequest({ token = getToken(), headers, ...config }) {
     const response = await http
@@ -44,7 +50,17 @@ export function createApiClient({ apiUrl, httpAdapter, files }, session) {
     if (response.data?.error?.code === 'invalid_token' && token && token === getToken()) {
       await session.clear();
     }
-    return parseResponse(config, response);
+    return parseResponse(response);
+  }
+
+  /** Delays every GET request until `promise` resolves. Writes are never delayed. */
+  function delayReadsUntil(promise) {
+    readDelay = promise;
+  }
+
+  async function get(url, params, config) {
+    await readDelay;
+    return sendRequest({ method: 'get', url, params, ...config });
   }
 
   /** Posts `fields` as multipart data. `fields.file` is a result of `files.pickFile`. */
@@ -69,12 +85,13 @@ export function createApiClient({ apiUrl, httpAdapter, files }, session) {
   }
 
   return {
-    get: (url, params, config) => sendRequest({ method: 'get', url, params, ...config }),
+    get,
     post: (url, data, config) => sendRequest({ method: 'post', url, data, ...config }),
     put: (url, data) => sendRequest({ method: 'put', url, data }),
     patch: (url, data) => sendRequest({ method: 'patch', url, data }),
     delete: url => sendRequest({ method: 'delete', url }),
     upload,
     download,
+    delayReadsUntil,
   };
 }

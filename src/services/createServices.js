@@ -1,17 +1,18 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 import { createApiClient } from './apiClient';
-import { createNotificationAlerts } from './notificationAlerts';
-import { createPunchQueue } from './punchQueue';
-import { createPunchSync } from './punchSync';
-import { createPushRegistration } from './pushRegistration';
-import { createCachePersistence, createQueryClient } from './queryCache';
+import { createCachePersistence } from './cache/cachePersistence';
+import { createQueryClient } from './cache/queryCache';
+import { ME_QUERY_KEY, createSnapshot } from './cache/snapshot';
+import { createNotificationAlerts } from './notifications/notificationAlerts';
+import { createPushRegistration } from './notifications/pushRegistration';
+import { createShiftReminders } from './notifications/shiftReminders';
+import { createPunchQueue } from './punches/punchQueue';
+import { createPunchSync } from './punches/punchSync';
+import { createTapRecorder } from './punches/tapRecorder';
 import { connectSocket } from './realtime';
 import { createSession } from './session';
-import { createShiftReminders } from './shiftReminders';
-import { ME_QUERY_KEY, createSnapshot } from './snapshot';
-import { combineStops, runWhileSignedIn } from './subscriptions';
-import { createTapRecorder } from './tapRecorder';
+import { combineCleanups, runWhileSignedIn } from './subscriptions';
 
 export function createServices(adapters) {
   const queryClient = createQueryClient();
@@ -25,16 +26,24 @@ export function createServices(adapters) {
   });
   const api = createApiClient(adapters, session);
   const punchQueue = createPunchQueue(adapters.queueStorage);
-  const core = { adapters, api, cachePersistence, punchQueue, queryClient, session, snapshot };
-  const punchSync = createPunchSync(core);
+  const baseServices = {
+    adapters,
+    api,
+    cachePersistence,
+    punchQueue,
+    queryClient,
+    session,
+    snapshot,
+  };
+  const punchSync = createPunchSync(baseServices);
 
   return {
-    ...core,
+    ...baseServices,
     punchSync,
-    recordTap: createTapRecorder({ ...core, punchSync }),
-    pushRegistration: createPushRegistration(core),
-    notificationAlerts: createNotificationAlerts(core),
-    shiftReminders: createShiftReminders(core),
+    recordTap: createTapRecorder({ ...baseServices, punchSync }),
+    pushRegistration: createPushRegistration(baseServices),
+    notificationAlerts: createNotificationAlerts(baseServices),
+    shiftReminders: createShiftReminders(baseServices),
   };
 }
 
@@ -71,7 +80,7 @@ export async function runHeadlessSync(adapters) {
 }
 
 /** After a switch of organization whose reply was lost, the token acts as another member. */
-function adoptServerMember({ queryClient, session }) {
+function syncSessionMember({ queryClient, session }) {
   const { token, memberId } = session.store.getState();
   const meState = queryClient.getQueryState(ME_QUERY_KEY);
   // Data from the snapshot has no update time, and says nothing about the token.
@@ -81,7 +90,7 @@ function adoptServerMember({ queryClient, session }) {
 }
 
 function startNotifications({ notificationAlerts, pushRegistration, shiftReminders }) {
-  return combineStops([
+  return combineCleanups([
     pushRegistration.start(),
     notificationAlerts.start(),
     shiftReminders.start(),
@@ -97,12 +106,12 @@ export function startServices(services) {
     focusManager.setFocused(appState === 'active');
   });
 
-  return combineStops([
+  return combineCleanups([
     () => appStateSubscription.remove(),
     adapters.subscribeToConnectivity(isOnline => onlineManager.setOnline(isOnline)),
     adapters.subscribeToBackgroundFetch(() => restoration.then(() => syncInBackground(services))),
     cachePersistence.start(),
-    snapshot.subscribe(() => adoptServerMember(services)),
+    snapshot.subscribe(() => syncSessionMember(services)),
     punchSync.start(),
     pushRegistration.subscribeToPresses(),
     runWhileSignedIn(session, token => connectSocket(services, token)),

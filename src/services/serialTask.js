@@ -4,16 +4,16 @@
  */
 export function createSerialTask(task) {
   let latestRun = Promise.resolve();
-  let isRunWaiting = false;
+  let isRunQueued = false;
 
   function runTask() {
-    isRunWaiting = false;
+    isRunQueued = false;
     return task();
   }
 
   return () => {
-    if (!isRunWaiting) {
-      isRunWaiting = true;
+    if (!isRunQueued) {
+      isRunQueued = true;
       latestRun = latestRun
         .then(runTask)
         .catch(error => console.warn(`Task ${task.name} failed.`, error));

@@ -1,12 +1,12 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 
-export function combineStops(stopFunctions) {
-  return () => stopFunctions.forEach(stop => stop());
+export function combineCleanups(cleanups) {
+  return () => cleanups.forEach(cleanup => cleanup());
 }
 
 /** Calls `listener` on reconnect and on each return to the foreground. */
 export function subscribeToResume(listener) {
-  return combineStops([
+  return combineCleanups([
     onlineManager.subscribe(isOnline => isOnline && listener()),
     focusManager.subscribe(isFocused => isFocused && listener()),
   ]);
@@ -20,5 +20,5 @@ export function runWhileSignedIn(session, start) {
     stop?.();
     stop = memberId ? start(token) : null;
   });
-  return combineStops([unsubscribe, () => stop?.()]);
+  return combineCleanups([unsubscribe, () => stop?.()]);
 }

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 import { usePunchState } from '../queries/punches';
-import { getPunchedInAt, listPendingTaps } from '../services/punchState';
+import { getPunchedInAt, listPendingTaps } from '../services/punches/punchState';
 import { useServices } from '../services/ServicesContext';
 import { useSessionState } from './session';
 

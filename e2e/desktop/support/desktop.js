@@ -1,8 +1,8 @@
 import { after, afterEach } from 'node:test';
 import { createTemporaryDatabase } from '../../../dev/server/database.js';
-import { createApiClient, getBody } from '../../../server/testing/apiClient.js';
 import { launchBrowser } from '../../support/browser.js';
 import { startReleaseServer } from '../../support/releaseServer.js';
+import { signInByEmail } from '../../support/signIn.js';
 import { startSmtpServer } from '../../support/smtpServer.js';
 import { clickButton, fillField } from './actions.js';
 
@@ -22,13 +22,7 @@ export async function startDesktop() {
     await Promise.all([smtpServer.stop(), database.drop()]);
   });
   const { mailer } = smtpServer;
-
-  async function createToken(email) {
-    const client = createApiClient(url);
-    await getBody(client.post('/auth/code', { email }));
-    const code = await mailer.getSignInCode(email);
-    return (await getBody(client.post('/auth/verify', { email, code }))).token;
-  }
+  const createToken = email => signInByEmail({ url, mailer }, email);
 
   /** Opens the app path `link` in a new browser profile, and signs in through the form. */
   async function openSignedInPage(email, link = '/') {

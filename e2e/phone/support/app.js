@@ -1,14 +1,21 @@
+import './renderingSetup';
+import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { cleanupAsync, render, screen } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { Linking, TextInput } from 'react-native';
 import { App } from '../../../src/App';
 import { createServices } from '../../../src/services/createServices';
 import { createPhone } from './phone';
+
+function DateTimeDialog({ label, onChange }) {
+  return <TextInput aria-label={`${label} picker`} onChangeText={onChange} />;
+}
 
 /** Starts the app on `phone`, after closing any running app. `link` is an app path to open. */
 export async function launchApp(phone, { link } = {}) {
   await cleanupAsync();
   Linking.getInitialURL.mockResolvedValue(link ? `hourwell://app${link}` : null);
-  render(<App adapters={phone.adapters} />);
+  const adapters = { DateTimeDialog, SheetTextInput: BottomSheetTextInput, ...phone.adapters };
+  render(<App adapters={adapters} />);
 }
 
 export function saveSession(phone, member) {

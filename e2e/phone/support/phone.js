@@ -1,14 +1,8 @@
-import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import axios, { AxiosError } from 'axios';
-import { TextInput } from 'react-native';
 import { io } from 'socket.io-client';
 import { createFakePush } from '../../../dev/fakePush';
 import { runHeadlessSync } from '../../../src/services/createServices';
 import { createMemoryStorage } from './memoryStorage';
-
-function DateTimeDialog({ label, onChange }) {
-  return <TextInput aria-label={`${label} picker`} onChangeText={onChange} />;
-}
 
 /** Returns a simulated phone. Its storage outlives an app that is launched on it. */
 export function createPhone(server, adapterOverrides) {
@@ -41,8 +35,6 @@ export function createPhone(server, adapterOverrides) {
     snapshotStorage: createMemoryStorage(),
     push: createFakePush(),
     files: { pickFile: jest.fn(), shareDownload: jest.fn(), shareViewImage: jest.fn() },
-    DateTimeDialog,
-    SheetTextInput: BottomSheetTextInput,
     ...adapterOverrides,
   };
 

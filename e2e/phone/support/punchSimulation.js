@@ -4,7 +4,7 @@ import { AxiosError } from 'axios';
 import { getBody } from '../../../server/testing/apiClient';
 import { START_INSTANT } from '../../../server/testing/constants';
 import { createOrg } from '../../../server/testing/factories/company';
-import { readPunchedInAt } from '../../../src/services/punchState';
+import { readPunchedInAt } from '../../../src/services/punches/punchState';
 import { createPhone } from './phone';
 import { loadServices } from './services';
 

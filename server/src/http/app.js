@@ -1,3 +1,4 @@
+import { API_RESPONSE_HEADER } from '@hourwell/domain/apiResponse';
 import { MAX_JSON_BYTES } from '@hourwell/domain/limits';
 import { sql } from 'drizzle-orm';
 import express from 'express';
@@ -8,6 +9,11 @@ import { requireMember, requireSession } from './authentication.js';
 import { desktopClientRouter } from './desktopClient.js';
 import { sendError } from './errorResponse.js';
 import { logRequest } from './requestLog.js';
+
+function setApiHeaders(req, res, next) {
+  res.set({ [API_RESPONSE_HEADER]: '1', 'Cache-Control': 'no-store' });
+  next();
+}
 
 export function createApp(context) {
   const app = express();
@@ -22,9 +28,8 @@ export function createApp(context) {
   });
   app.use(desktopClientRouter);
 
-  app.use(logRequest, express.json({ limit: MAX_JSON_BYTES }), (req, res, next) => {
+  app.use(logRequest, setApiHeaders, express.json({ limit: MAX_JSON_BYTES }), (req, res, next) => {
     req.body ??= {};
-    res.set('Cache-Control', 'no-store');
     next();
   });
   app.get('/health', async (req, res) => {

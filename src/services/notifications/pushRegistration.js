@@ -1,7 +1,7 @@
 import { Platform } from 'react-native';
 import { createStore } from 'zustand';
-import { createSerialTask } from './serialTask';
-import { subscribeToResume } from './subscriptions';
+import { createSerialTask } from '../serialTask';
+import { subscribeToResume } from '../subscriptions';
 
 /**
  * Asks for the notification permission and sends the device's token to the server. `store` holds

@@ -1,10 +1,10 @@
-import { ApiError } from './apiClient';
+import { ApiError } from '../apiClient';
+import { invalidateTopics } from '../cache/queryCache';
+import { refreshQuery } from '../cache/serviceQuery';
+import { PUNCH_STATE_QUERY_KEY } from '../cache/snapshot';
+import { createSerialTask } from '../serialTask';
+import { combineCleanups, subscribeToResume } from '../subscriptions';
 import { listPendingTaps } from './punchState';
-import { invalidateTopics } from './queryCache';
-import { createSerialTask } from './serialTask';
-import { refreshQuery } from './serviceQuery';
-import { PUNCH_STATE_QUERY_KEY } from './snapshot';
-import { combineStops, subscribeToResume } from './subscriptions';
 
 const RETRY_INTERVAL_MS = 15_000;
 // Only these replies are about the tap itself. After any other failure it is sent again.
@@ -38,7 +38,7 @@ export function createPunchSync({ adapters, api, punchQueue, queryClient, sessio
     }
   }
 
-  async function settleTap(tap, { punch, refusal }) {
+  async function applyTapOutcome(tap, { punch, refusal }) {
     if (punch) {
       // In this order, a kill between the two writes only repeats the tap, which the server ignores.
       await savePunchState(punch);
@@ -57,7 +57,7 @@ export function createPunchSync({ adapters, api, punchQueue, queryClient, sessio
 
     const outcome = tap && (await postTap(tap, token));
     if (outcome) {
-      await settleTap(tap, outcome);
+      await applyTapOutcome(tap, outcome);
       await sendPendingTaps();
     }
   }
@@ -73,7 +73,7 @@ export function createPunchSync({ adapters, api, punchQueue, queryClient, sessio
 
   function start() {
     const retryTimer = setInterval(flush, RETRY_INTERVAL_MS);
-    return combineStops([
+    return combineCleanups([
       () => clearInterval(retryTimer),
       session.store.subscribe(flush),
       subscribeToResume(flush),

@@ -4,8 +4,8 @@ import {
   DEVICE_COUNT,
   NETWORK_MODES,
   simulatePunching,
-} from '../../e2e/phone/support/punchSimulation';
-import { setUpServer } from '../../e2e/phone/support/server';
+} from '../../../e2e/phone/support/punchSimulation';
+import { setUpServer } from '../../../e2e/phone/support/server';
 
 const RUN_COUNT = 10;
 

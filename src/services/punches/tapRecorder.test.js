@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '@hourwell/domain/time';
-import { createFakeApiFixture } from '../../e2e/phone/support/services';
+import { createFakeApiFixture } from '../../../e2e/phone/support/services';
 
 async function createOfflineFixture() {
   const { clock, fakeApi, phone, services } = await createFakeApiFixture();

@@ -2,12 +2,12 @@ import { formatTime } from '@hourwell/domain/format';
 import { MAX_PAGE_SIZE } from '@hourwell/domain/limits';
 import { listShiftReminders } from '@hourwell/domain/reminders/shiftReminders';
 import { addDaysToDate, getDateInZone } from '@hourwell/domain/time';
-import { i18n } from '../i18n';
-import { readPunchedInAt } from './punchState';
-import { createSerialTask } from './serialTask';
-import { observeQuery, refreshQuery } from './serviceQuery';
-import { ME_QUERY_KEY, REMINDER_SCHEDULE_QUERY_KEY } from './snapshot';
-import { combineStops } from './subscriptions';
+import { i18n } from '../../i18n';
+import { observeQuery, refreshQuery } from '../cache/serviceQuery';
+import { ME_QUERY_KEY, REMINDER_SCHEDULE_QUERY_KEY } from '../cache/snapshot';
+import { readPunchedInAt } from '../punches/punchState';
+import { createSerialTask } from '../serialTask';
+import { combineCleanups } from '../subscriptions';
 
 // Counted from the date in UTC, which covers last night's shift in every time zone.
 const LOOKBEHIND_DAYS = 2;
@@ -65,18 +65,18 @@ export function createShiftReminders(services) {
     const isSignedIn = Boolean(session.store.getState().memberId);
     return adapters.push.replaceScheduled(isSignedIn ? listNotifications(services) : []);
   }
-  const update = createSerialTask(scheduleReminders);
+  const updateReminders = createSerialTask(scheduleReminders);
 
   function start() {
-    update();
-    return combineStops([
-      observeQuery(queryClient, queryOptions, update),
-      snapshot.subscribe(update),
-      punchQueue.store.subscribe(update),
+    updateReminders();
+    return combineCleanups([
+      observeQuery(queryClient, queryOptions, updateReminders),
+      snapshot.subscribe(updateReminders),
+      punchQueue.store.subscribe(updateReminders),
       // Removes what a run in progress at sign-out goes on to schedule.
-      update,
+      updateReminders,
     ]);
   }
 
-  return { start, refresh: () => refreshQuery(queryClient, queryOptions).then(update) };
+  return { start, refresh: () => refreshQuery(queryClient, queryOptions).then(updateReminders) };
 }

@@ -1,5 +1,5 @@
-import { createSerialTask } from './serialTask';
-import { observeQuery, refreshQuery } from './serviceQuery';
+import { observeQuery, refreshQuery } from '../cache/serviceQuery';
+import { createSerialTask } from '../serialTask';
 
 const STORAGE_KEY = 'seen-notifications:v1';
 const PAGE_SIZE = 20;
@@ -39,10 +39,10 @@ export function createNotificationAlerts({
     const ids = [...(seenIds ?? []), ...unseenItems.map(item => item.id)];
     await snapshotStorage.setItem(STORAGE_KEY, JSON.stringify(ids.slice(-MAX_SEEN_COUNT)));
   }
-  const update = createSerialTask(displayNewAlerts);
+  const updateAlerts = createSerialTask(displayNewAlerts);
 
   return {
-    start: () => observeQuery(queryClient, queryOptions, update),
-    refresh: () => refreshQuery(queryClient, queryOptions).then(update),
+    start: () => observeQuery(queryClient, queryOptions, updateAlerts),
+    refresh: () => refreshQuery(queryClient, queryOptions).then(updateAlerts),
   };
 }

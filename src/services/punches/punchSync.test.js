@@ -1,7 +1,7 @@
 import { HOUR_MS } from '@hourwell/domain/time';
 import { focusManager, onlineManager } from '@tanstack/react-query';
-import { createFakeApiFixture, loadServices } from '../../e2e/phone/support/services';
-import { waitUntil } from '../../server/testing/waitUntil';
+import { createFakeApiFixture, loadServices } from '../../../e2e/phone/support/services';
+import { waitUntil } from '../../../server/testing/waitUntil';
 import { readPunchedInAt } from './punchState';
 
 /** Returns a fixture that has queued a punch-in offline, and has not tried again since. */

@@ -1,4 +1,4 @@
-import { ApiError } from './apiClient';
+import { ApiError } from '../apiClient';
 import { readPunchedInAt } from './punchState';
 
 const DOUBLE_TAP_WINDOW_MS = 1500;

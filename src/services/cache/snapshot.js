@@ -1,5 +1,5 @@
 import { matchQuery } from '@tanstack/react-query';
-import { createSerialTask } from './serialTask';
+import { createSerialTask } from '../serialTask';
 
 export const ME_QUERY_KEY = ['/me', {}];
 export const PUNCH_STATE_QUERY_KEY = ['/punch-state', {}];

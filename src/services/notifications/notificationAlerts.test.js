@@ -1,4 +1,4 @@
-import { createFakeApiFixture } from '../../e2e/phone/support/services';
+import { createFakeApiFixture } from '../../../e2e/phone/support/services';
 
 function createNotification(id, fields) {
   return {

@@ -1,13 +1,7 @@
 import { DAY_MS, SECOND_MS } from '@hourwell/domain/time';
-import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { QueryClient } from '@tanstack/react-query';
-import {
-  persistQueryClientRestore,
-  persistQueryClientSubscribe,
-  removeOldestQuery,
-} from '@tanstack/react-query-persist-client';
 
-const CACHE_LIFETIME_MS = 14 * DAY_MS;
+export const CACHE_LIFETIME_MS = 14 * DAY_MS;
 
 export function createQueryClient() {
   return new QueryClient({
@@ -45,34 +39,4 @@ export function invalidateTopics(queryClient, topics) {
   return invalidateQueries(queryClient, query =>
     query.meta?.topics.some(topic => topics.includes(topic)),
   );
-}
-
-function keepFirstPage(data) {
-  return data?.pages
-    ? { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) }
-    : data;
-}
-
-export function createCachePersistence(queryClient, storage) {
-  const persister = createAsyncStoragePersister({ storage, retry: removeOldestQuery });
-  const options = {
-    queryClient,
-    persister,
-    maxAge: CACHE_LIFETIME_MS,
-    dehydrateOptions: {
-      serializeData: keepFirstPage,
-      // The default drops the data of a query whose latest refetch failed.
-      shouldDehydrateQuery: query => query.state.data !== undefined,
-    },
-  };
-
-  return {
-    start: () => persistQueryClientSubscribe(options),
-    // The library discards an unreadable cache before it rejects, and the data is fetched again.
-    restore: () => Promise.allSettled([persistQueryClientRestore(options)]),
-    async erase() {
-      queryClient.removeQueries();
-      await persister.removeClient();
-    },
-  };
 }

@@ -1,5 +1,5 @@
-import { createMemoryStorage } from '../../e2e/phone/support/memoryStorage';
-import { createFakeApiFixture } from '../../e2e/phone/support/services';
+import { createMemoryStorage } from '../../../e2e/phone/support/memoryStorage';
+import { createFakeApiFixture } from '../../../e2e/phone/support/services';
 import { createPunchQueue } from './punchQueue';
 
 // As written by release 1.0. Phones hold such values across updates, so never edit this fixture.

@@ -1,4 +1,4 @@
-import { PUNCH_STATE_QUERY_KEY } from './snapshot';
+import { PUNCH_STATE_QUERY_KEY } from '../cache/snapshot';
 
 export function listPendingTaps(taps, memberId) {
   return taps.filter(tap => tap.memberId === memberId && !tap.refusal);
