@@ -23,7 +23,7 @@ export function ConflictListItem({ conflict }) {
       <StatusLabel tone={TONE_BY_STATE[state]} label={t(`conflicts.states.${state}`)} />
       <DetailLines lines={listConflictLines(conflict)} />
       <AppText variant="caption">
-        {comment ? t('corrections.quote', { text: comment }) : t(`conflicts.hints.${kind}`)}
+        {comment ? t('common.quote', { text: comment }) : t(`conflicts.hints.${kind}`)}
       </AppText>
     </ListItem>
   );

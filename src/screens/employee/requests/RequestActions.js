@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../../components/ActionButton';
 import { ButtonRow } from '../../../components/ButtonRow';
+import { DestructiveButton } from '../../../components/DestructiveButton';
 import { useCancelRequest } from '../../../queries/requests';
-import { EndRequestButton } from './EndRequestButton';
 import { RequestDecisionSheet } from './RequestDecisionSheet';
 
 export function RequestActions({ request }) {
@@ -15,7 +15,7 @@ export function RequestActions({ request }) {
     <>
       <ButtonRow>
         {request.canCancel ? (
-          <EndRequestButton
+          <DestructiveButton
             label={t('requests.cancel')}
             confirmation={{
               title: t('requests.cancelTitle'),

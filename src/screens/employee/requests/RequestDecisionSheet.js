@@ -19,7 +19,7 @@ export function RequestDecisionSheet({ request: listedRequest, onClose }) {
       mutation={decideRequest}
       onClose={onClose}
     >
-      <AppText>{t('corrections.quote', { text: request.reason })}</AppText>
+      <AppText>{t('common.quote', { text: request.reason })}</AppText>
       <Sections request={request} />
     </DecisionSheet>
   );

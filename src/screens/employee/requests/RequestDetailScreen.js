@@ -1,12 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { Page } from '../../../components/Page';
+import { PageHeading } from '../../../components/PageHeading';
 import { QueryView } from '../../../components/QueryView';
 import { TimeZoneNote } from '../../../components/TimeZoneNote';
 import { useRequest } from '../../../queries/requests';
-import { DetailHeading } from '../corrections/DetailHeading';
+import { hasDisplayableData } from '../../../utils/queryState';
 import { viewByKind } from './kinds';
 import { RequestActions } from './RequestActions';
-import { RequestProgressSection } from './RequestProgressSection';
+import { RequestHistorySection } from './RequestHistorySection';
 import { RequestStatus } from './RequestStatus';
 import { SwapAnswerActions } from './SwapAnswerActions';
 
@@ -21,7 +22,7 @@ export function RequestDetailScreen({ route }) {
   const requestQuery = useRequest(route.params.id);
 
   return (
-    <Page footer={requestQuery.data && renderActions(requestQuery.data)}>
+    <Page footer={hasDisplayableData(requestQuery) ? renderActions(requestQuery.data) : null}>
       <QueryView query={requestQuery}>{request => <RequestDetail request={request} />}</QueryView>
     </Page>
   );
@@ -33,11 +34,11 @@ function RequestDetail({ request }) {
 
   return (
     <>
-      <DetailHeading title={t(getTitleKey(request))}>
+      <PageHeading title={t(getTitleKey(request))} subtitle={request.fullName}>
         <RequestStatus request={request} />
-      </DetailHeading>
+      </PageHeading>
       <Sections request={request} />
-      <RequestProgressSection request={request} />
+      <RequestHistorySection request={request} />
       <TimeZoneNote />
     </>
   );

@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../../components/ActionButton';
 import { ButtonRow } from '../../../components/ButtonRow';
+import { DestructiveButton } from '../../../components/DestructiveButton';
 import { useDeclineSwap } from '../../../queries/requests';
-import { EndRequestButton } from './EndRequestButton';
 import { SwapAcceptanceSheet } from './SwapAcceptanceSheet';
 
 export function SwapAnswerActions({ request }) {
@@ -14,7 +14,7 @@ export function SwapAnswerActions({ request }) {
   return (
     <>
       <ButtonRow>
-        <EndRequestButton
+        <DestructiveButton
           label={t('requests.swap.decline')}
           confirmation={{
             title: t('requests.swap.declineTitle'),

@@ -4,10 +4,12 @@ import { radii, sizes, spacing } from '../../../theme/tokens';
 
 /** One box in a day's column. `label` is its accessible name. */
 export function GridCell({ label, onPress, style, children }) {
+  const box = <View style={[styles.box, style]}>{children}</View>;
+
   if (!onPress) {
     return (
-      <View accessible={Boolean(label)} aria-label={label} style={[styles.cell, style]}>
-        {children}
+      <View accessible={Boolean(label)} aria-label={label} style={styles.cell}>
+        {box}
       </View>
     );
   }
@@ -16,9 +18,9 @@ export function GridCell({ label, onPress, style, children }) {
       role="button"
       aria-label={label}
       onPress={() => onPress()}
-      style={({ pressed }) => [styles.cell, style, pressed && styles.pressed]}
+      style={({ pressed }) => [styles.cell, pressed && styles.pressed]}
     >
-      {children}
+      {box}
     </Pressable>
   );
 }
@@ -38,7 +40,9 @@ export function GridCellText({ style, ...textProps }) {
 }
 
 const styles = StyleSheet.create({
-  cell: {
+  // The gap between boxes is padding, so that it counts towards the touch target.
+  cell: { flexGrow: 1, padding: 1 },
+  box: {
     flexGrow: 1,
     minHeight: sizes.touchTarget,
     alignItems: 'center',

@@ -10,12 +10,14 @@ import { useWeekSchedule } from '../../../queries/shifts';
 import { useViewer } from '../../../queries/viewer';
 import { spacing } from '../../../theme/tokens';
 import { OwnShiftSheet } from './OwnShiftSheet';
+import { useGridMargin } from './useGridMargin';
 import { WeekAgenda } from './WeekAgenda';
 import { WeekGridHeader, WeekGridRow } from './WeekGrid';
 
 export function MySchedule({ week, date, onDateChange }) {
   const { t } = useTranslation();
   const scheduleQuery = useWeekSchedule(week.key, { memberId: useViewer().member.id });
+  const gridMargin = useGridMargin();
   const [selectedShift, setSelectedShift] = useState(null);
 
   return (
@@ -24,7 +26,7 @@ export function MySchedule({ week, date, onDateChange }) {
       <QueryView query={scheduleQuery}>
         {({ items: [memberWeek] }) => (
           <>
-            <Panel style={styles.grid}>
+            <Panel style={[styles.grid, { marginHorizontal: gridMargin }]}>
               <WeekGridHeader week={week} />
               <WeekGridRow week={week} memberWeek={memberWeek} onShiftPress={setSelectedShift} />
             </Panel>

@@ -57,7 +57,7 @@ function ShiftListItem({ shift, onPress }) {
     <ListItem title={formatDate(shift.date)} value={formatHours(shift.hours)} onPress={onPress}>
       <AppText>{formatShiftTimes(shift)}</AppText>
       {description ? <AppText variant="detail">{description}</AppText> : null}
-      {shift.state === 'draft' ? <StatusLabel label={t('schedule.draft')} /> : null}
+      {shift.state === 'draft' ? <StatusLabel tone="warning" label={t('schedule.draft')} /> : null}
     </ListItem>
   );
 }

@@ -93,8 +93,8 @@ function EmptyCell({ date, fullName, onAdd }) {
 }
 
 const styles = StyleSheet.create({
-  columns: { flexDirection: 'row', gap: 2, paddingHorizontal: 2 },
-  column: { flex: 1, gap: 2 },
+  columns: { flexDirection: 'row', paddingHorizontal: 1 },
+  column: { flex: 1 },
   heading: {
     alignItems: 'center',
     paddingBottom: spacing.xs,

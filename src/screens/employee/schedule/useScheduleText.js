@@ -11,14 +11,15 @@ export function joinDetails(details) {
 export function useScheduleText() {
   const { t } = useTranslation();
   const { uses24HourClock } = useAdapters().device;
-  const formatTime = time => formatTimeOfDay(time, uses24HourClock);
+  // The no-break space keeps AM or PM on the line of its time.
+  const formatTime = time => formatTimeOfDay(time, uses24HourClock).replace(' ', '\u00a0');
 
   return {
     formatShiftTimes: shift => `${formatTime(shift.startTime)} – ${formatTime(shift.endTime)}`,
 
     /** Shortens "9:00 AM" to "9a" and "4:30 PM" to "4:30p", to fit a seventh of a phone's width. */
     formatCompactTime: time =>
-      formatTime(time).replace(/(?::00)? ([AP])M$/, (_, letter) => letter.toLowerCase()),
+      formatTime(time).replace(/(?::00)?\s([AP])M$/, (_, letter) => letter.toLowerCase()),
 
     describeShift: shift =>
       joinDetails([

@@ -1,15 +1,18 @@
 import { StyleSheet, View } from 'react-native';
 import { SearchInput } from '../../../components/SearchInput';
 import { TeamFilter } from '../../../components/TeamFilter';
+import { TimeZoneNote } from '../../../components/TimeZoneNote';
 import { WeekStepper } from '../../../components/WeekStepper';
 import { useColumnPadding } from '../../../hooks/useLayout';
 import { useTeams } from '../../../queries/members';
 import { colors, spacing } from '../../../theme/tokens';
+import { useGridMargin } from '../../employee/schedule/useGridMargin';
 import { WeekGridHeader } from '../../employee/schedule/WeekGrid';
 import { RowLayout } from './RowLayout';
 
 /** Stays above the scrolling rows, so that each column keeps its date in view. */
 export function ScheduleToolbar({ week, date, team, onDateChange, onTeamChange, onSearch }) {
+  const gridMargin = useGridMargin();
   const { paddingHorizontal } = useColumnPadding({ isWide: true });
   const hasTeams = useTeams({ search: '' }).data?.items.length > 0;
 
@@ -30,7 +33,8 @@ export function ScheduleToolbar({ week, date, team, onDateChange, onTeamChange, 
           ) : null}
         </View>
       </View>
-      <RowLayout>
+      <TimeZoneNote />
+      <RowLayout style={{ marginHorizontal: gridMargin }}>
         <WeekGridHeader week={week} />
       </RowLayout>
     </View>

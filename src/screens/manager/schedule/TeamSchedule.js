@@ -2,15 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useLayoutEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconAction } from '../../../components/IconAction';
-import { QueryList } from '../../../components/QueryList';
-import { TimeZoneNote } from '../../../components/TimeZoneNote';
+import { PageFooter } from '../../../components/PageFooter';
 import { useWeekSchedule } from '../../../queries/shifts';
 import { useViewer } from '../../../queries/viewer';
-import { OwnShiftSheet } from '../../employee/schedule/OwnShiftSheet';
-import { AddShiftSheet } from './AddShiftSheet';
-import { EditShiftSheet } from './EditShiftSheet';
+import { MemberWeekList } from './MemberWeekList';
 import { MemberWeekRow } from './MemberWeekRow';
-import { MemberWeekSheet } from './MemberWeekSheet';
+import { ScheduleSheet } from './ScheduleSheet';
 import { ScheduleToolbar } from './ScheduleToolbar';
 import { WeekActions } from './WeekActions';
 
@@ -30,16 +27,18 @@ export function TeamSchedule({ week, date, onDateChange }) {
   const [sheet, setSheet] = useState(null);
   const scheduleQuery = useWeekSchedule(week.key, { teamId: team?.id, search });
   const schedule = scheduleQuery.data;
+  const canAddShift = schedule?.managedMemberCount !== 0;
 
   useLayoutEffect(() => {
     const addShift = () => setSheet({ kind: 'add' });
     navigation.setOptions({
-      headerRight: () => (
-        <IconAction icon="plus" label={t('schedule.addShift')} onPress={addShift} />
-      ),
+      headerRight: () =>
+        canAddShift ? (
+          <IconAction icon="plus" label={t('schedule.addShift')} onPress={addShift} />
+        ) : null,
     });
     return () => navigation.setOptions({ headerRight: undefined });
-  }, [navigation, t]);
+  }, [canAddShift, navigation, t]);
 
   return (
     <>
@@ -51,11 +50,8 @@ export function TeamSchedule({ week, date, onDateChange }) {
         onTeamChange={setTeam}
         onSearch={setSearch}
       />
-      <QueryList
-        isWide
+      <MemberWeekList
         query={scheduleQuery}
-        getKey={memberWeek => memberWeek.memberId}
-        header={<TimeZoneNote />}
         renderItem={({ item: memberWeek }) => (
           <MemberWeekRow
             week={week}
@@ -67,13 +63,12 @@ export function TeamSchedule({ week, date, onDateChange }) {
             }
           />
         )}
-        empty={{ icon: 'search', title: t('common.noMatches'), text: t('schedule.noMembersHint') }}
-        footer={
-          schedule?.managedMemberCount > 0 && (
-            <WeekActions weekKey={week.key} team={team} schedule={schedule} />
-          )
-        }
       />
+      {schedule?.managedMemberCount > 0 ? (
+        <PageFooter>
+          <WeekActions weekKey={week.key} team={team} schedule={schedule} />
+        </PageFooter>
+      ) : null}
       {sheet ? (
         <ScheduleSheet
           sheet={{ date, ...sheet }}
@@ -83,30 +78,5 @@ export function TeamSchedule({ week, date, onDateChange }) {
         />
       ) : null}
     </>
-  );
-}
-
-/** `sheet` is `{ kind, date, memberWeek?, shift? }`, and `kind` is 'member', 'request', 'add' or 'edit'. */
-function ScheduleSheet({ sheet, week, onChange, onDateChange }) {
-  const { kind, date, memberWeek, shift } = sheet;
-  const onClose = () => onChange(null);
-
-  function showSavedShift(shiftDate) {
-    onClose();
-    onDateChange(shiftDate);
-  }
-
-  if (kind === 'member') {
-    const onAdd = () => onChange({ kind: 'add', memberWeek });
-    return <MemberWeekSheet week={week} memberWeek={memberWeek} onAdd={onAdd} onClose={onClose} />;
-  }
-  if (kind === 'request') {
-    return <OwnShiftSheet shift={shift} onClose={onClose} />;
-  }
-  const formProps = { onSaved: showSavedShift, onClose };
-  return kind === 'add' ? (
-    <AddShiftSheet memberWeek={memberWeek} date={date} {...formProps} />
-  ) : (
-    <EditShiftSheet shift={shift} fullName={memberWeek.fullName} {...formProps} />
   );
 }

@@ -1,23 +1,32 @@
 import { isDeclinedSwap, isUnacceptedSwap } from '@hourwell/domain/requests/shiftRequests';
 import { useTranslation } from 'react-i18next';
+import { HistoryItem } from '../../../components/HistoryItem';
 import { ListSection } from '../../../components/ListSection';
 import { useFormat } from '../../../hooks/useFormat';
-import { HistoryItem } from '../corrections/HistoryItem';
 
-export function RequestProgressSection({ request }) {
+const ICON_BY_OUTCOME = {
+  approved: 'check-circle',
+  denied: 'x-circle',
+  declined: 'x-circle',
+  cancelled: 'slash',
+};
+
+export function RequestHistorySection({ request }) {
   const { t } = useTranslation();
   const { formatDateTime } = useFormat();
   const LastStep = request.state === 'pending' ? PendingStep : OutcomeStep;
 
   return (
-    <ListSection title={t('requests.progress')}>
+    <ListSection title={t('requests.history')}>
       <HistoryItem
+        icon="send"
         title={t('requests.sentBy', { name: request.fullName })}
         quote={request.reason}
         caption={formatDateTime(request.createdAt)}
       />
       {request.acceptedAt ? (
         <HistoryItem
+          icon="user-check"
           title={t('requests.swap.acceptedBy', { name: request.colleagueName })}
           caption={formatDateTime(request.acceptedAt)}
         />
@@ -33,7 +42,7 @@ function PendingStep({ request }) {
 
   return isUnacceptedSwap(request) ? (
     <HistoryItem
-      tone="neutral"
+      icon="clock"
       title={t(request.canAnswer ? 'requests.swap.waitingForYou' : 'requests.waitingFor', {
         names: request.colleagueName,
       })}
@@ -41,7 +50,7 @@ function PendingStep({ request }) {
     />
   ) : (
     <HistoryItem
-      tone="neutral"
+      icon="clock"
       title={t(names ? 'requests.waitingFor' : 'requests.pending', { names })}
     />
   );
@@ -54,6 +63,7 @@ function OutcomeStep({ request }) {
 
   return (
     <HistoryItem
+      icon={ICON_BY_OUTCOME[outcome]}
       title={t(`requests.decidedBy.${outcome}`, { name: request.deciderName })}
       quote={request.comment}
       caption={formatDateTime(request.decidedAt)}
