@@ -1,1 +1,0 @@
-export { PageHeading as DetailHeading } from '../../../components/PageHeading';

@@ -1,1 +1,0 @@
-export { HistoryItem } from '../../../components/HistoryItem';
