@@ -1,20 +1,21 @@
 import { memberUpdateSchema } from '@hourwell/domain/members/schemas';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../../components/AppText';
 import { FormPage } from '../../../components/form/FormPage';
-import { QueryPlaceholder } from '../../../components/QueryPlaceholder';
+import { PageHeading } from '../../../components/PageHeading';
+import { PlaceholderPage } from '../../../components/PlaceholderPage';
 import { useApiForm } from '../../../hooks/useApiForm';
 import { useMember, useUpdateMember } from '../../../queries/members';
 import { hasDisplayableData } from '../../../utils/queryState';
 import { showToast } from '../../../utils/toast';
-import { FORM_SECTIONS, buildMemberInput } from './formSections';
+import { FORM_SECTIONS, buildMemberChanges } from './formSections';
 
 export function EditMemberScreen({ route, navigation }) {
   const { id, section } = route.params;
   const memberQuery = useMember(id);
 
   if (!hasDisplayableData(memberQuery)) {
-    return <QueryPlaceholder query={memberQuery} />;
+    return <PlaceholderPage query={memberQuery} />;
   }
   return (
     <SectionForm
@@ -29,10 +30,13 @@ export function EditMemberScreen({ route, navigation }) {
 function SectionForm({ member, sectionName, onSaved }) {
   const { t } = useTranslation();
   const { Fields, defaultValues } = FORM_SECTIONS[sectionName];
+  const [initialValues] = useState(() =>
+    Object.fromEntries(Object.keys(defaultValues).map(name => [name, member[name]])),
+  );
   const form = useApiForm({
     schema: memberUpdateSchema,
-    defaultValues: Object.fromEntries(Object.keys(defaultValues).map(name => [name, member[name]])),
-    buildInput: buildMemberInput,
+    defaultValues: initialValues,
+    buildInput: values => buildMemberChanges(values, initialValues),
     mutation: useUpdateMember(member.id),
     onSuccess() {
       showToast(t('members.saved'));
@@ -42,12 +46,7 @@ function SectionForm({ member, sectionName, onSaved }) {
 
   return (
     <FormPage form={form} submitLabel={t('common.save')}>
-      <AppText variant="heading" role="heading">
-        {t('members.editTitle', {
-          name: member.fullName,
-          section: t(`members.sections.${sectionName}`),
-        })}
-      </AppText>
+      <PageHeading title={t(`members.sections.${sectionName}`)} subtitle={member.fullName} />
       <Fields form={form} member={member} />
     </FormPage>
   );

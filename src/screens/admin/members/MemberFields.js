@@ -50,7 +50,7 @@ export function ProfileFields({ form, member }) {
         initialName={member?.managerName}
         noneLabel={t('members.noManager')}
       />
-      <FormTextInput {...getFieldProps('jobTitle')} />
+      <FormTextInput form={form} name="jobTitle" label={t('members.optionalJobTitle')} />
       <FormDateTimeInput {...getFieldProps('hireDate')} />
     </>
   );

@@ -1,13 +1,12 @@
 import { teamCreationSchema } from '@hourwell/domain/members/schemas';
 import { useTranslation } from 'react-i18next';
-import { ActionButton } from '../../../components/ActionButton';
-import { useConfirmation } from '../../../components/ConfirmationProvider';
+import { DestructiveButton } from '../../../components/DestructiveButton';
 import { FormMemberSelect } from '../../../components/form/FormMemberSelect';
 import { FormSheet } from '../../../components/form/FormSheet';
 import { FormTextInput } from '../../../components/form/FormTextInput';
 import { useApiForm } from '../../../hooks/useApiForm';
 import { useDeleteTeam, useSaveTeam } from '../../../queries/members';
-import { showErrorToast, showToast } from '../../../utils/toast';
+import { showToast } from '../../../utils/toast';
 
 /** Edits `team`, or creates it when it has no `id`. */
 export function TeamSheet({ team, onClose }) {
@@ -46,32 +45,18 @@ export function TeamSheet({ team, onClose }) {
 
 function DeleteTeamButton({ team, onDeleted }) {
   const { t } = useTranslation();
-  const confirm = useConfirmation();
-  const deletion = useDeleteTeam(team.id);
-
-  function finishDeletion() {
-    showToast(t('teams.deleted'));
-    onDeleted();
-  }
-
-  async function confirmDeletion() {
-    const isConfirmed = await confirm({
-      title: t('teams.deleteTitle', { name: team.name }),
-      text: t('teams.deleteText', { count: team.memberCount }),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      await deletion.mutateAsync().then(finishDeletion, showErrorToast);
-    }
-  }
 
   return (
-    <ActionButton
-      variant="danger"
+    <DestructiveButton
       label={t('teams.delete')}
-      isLoading={deletion.isPending}
-      onPress={confirmDeletion}
+      confirmation={{
+        title: t('teams.deleteTitle', { name: team.name }),
+        text: t('teams.deleteText', { count: team.memberCount }),
+        confirmLabel: t('common.delete'),
+      }}
+      mutation={useDeleteTeam(team.id)}
+      successText={t('teams.deleted')}
+      onSuccess={onDeleted}
     />
   );
 }

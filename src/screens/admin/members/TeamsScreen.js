@@ -19,7 +19,13 @@ export function TeamsScreen() {
       <QueryList
         query={useTeams({ search })}
         header={<SearchInput onSearch={setSearch} />}
-        footer={<ActionButton label={t('teams.add')} onPress={() => setEditedTeam(NEW_TEAM)} />}
+        footer={
+          <ActionButton
+            icon="plus"
+            label={t('teams.add')}
+            onPress={() => setEditedTeam(NEW_TEAM)}
+          />
+        }
         empty={
           search
             ? { icon: 'search', title: t('common.noMatches'), text: t('common.noMatchesHint') }

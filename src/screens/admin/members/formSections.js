@@ -39,3 +39,10 @@ export const FORM_SECTIONS = {
 export function buildMemberInput(values) {
   return { ...values, [values.payType === 'hourly' ? 'annualSalary' : 'hourlyRate']: undefined };
 }
+
+/** Omits the fields that still equal `initialValues`, so that a save keeps a concurrent edit to them. */
+export function buildMemberChanges(values, initialValues) {
+  const isChanged = ([name, value]) =>
+    JSON.stringify(value) !== JSON.stringify(initialValues[name]);
+  return Object.fromEntries(Object.entries(buildMemberInput(values)).filter(isChanged));
+}

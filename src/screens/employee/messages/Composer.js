@@ -1,12 +1,11 @@
 import { MAX_MESSAGE_LENGTH } from '@hourwell/domain/limits';
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { Callout } from '../../../components/Callout';
 import { IconAction } from '../../../components/IconAction';
 import { PageFooter } from '../../../components/PageFooter';
-import { useDiscardConfirmation } from '../../../hooks/useDiscardConfirmation';
+import { useUnsavedInputGuard } from '../../../hooks/useUnsavedInputGuard';
 import { getErrorText } from '../../../i18n/errorText';
 import { useSendReply } from '../../../queries/messages';
 import { colors, radii, sizes, spacing, typography } from '../../../theme/tokens';
@@ -14,19 +13,12 @@ import { colors, radii, sizes, spacing, typography } from '../../../theme/tokens
 /** Adds a message to a thread. The draft stays until the server has accepted it. */
 export function Composer({ threadId, label, onSent }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const confirmDiscard = useDiscardConfirmation();
   const sendReply = useSendReply(threadId);
   const [draft, setDraft] = useState('');
   // Unlike `isPending`, the ref stops a second tap that arrives before the next render.
   const isSendingRef = useRef(false);
   const hasDraft = draft.trim() !== '';
-
-  usePreventRemove(hasDraft, async ({ data }) => {
-    if (await confirmDiscard()) {
-      navigation.dispatch(data.action);
-    }
-  });
+  useUnsavedInputGuard(hasDraft);
 
   function sendDraft() {
     if (isSendingRef.current) {

@@ -25,7 +25,11 @@ export function MessagesScreen({ navigation }) {
           <FilterTabs options={viewOptions} value={view} onChange={setView} />
         ) : null
       }
-      empty={{ icon: 'message-square', title: t('messages.empty'), text: t('messages.emptyHint') }}
+      empty={{
+        icon: 'message-square',
+        title: t('messages.empty'),
+        text: t(`messages.emptyHints.${view}`),
+      }}
       renderItem={({ item }) => (
         <ThreadListItem
           thread={item}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { QueryPlaceholder } from '../../../components/QueryPlaceholder';
+import { PlaceholderPage } from '../../../components/PlaceholderPage';
 import { useThread } from '../../../queries/messages';
 import { hasDisplayableData } from '../../../utils/queryState';
 import { AnnouncementThread } from './AnnouncementThread';
@@ -23,7 +23,7 @@ export function ThreadScreen({ navigation, route }) {
   }, [navigation, title]);
 
   if (!hasDisplayableData(threadQuery)) {
-    return <QueryPlaceholder query={threadQuery} />;
+    return <PlaceholderPage query={threadQuery} />;
   }
   return (
     <KeyboardAvoidingView

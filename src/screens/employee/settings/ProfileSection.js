@@ -4,13 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { InitialsAvatar } from '../../../components/InitialsAvatar';
 import { ListItem } from '../../../components/ListItem';
 import { ListSection } from '../../../components/ListSection';
-import { useViewer } from '../../../queries/viewer';
+import { useHasPermission, useViewer } from '../../../queries/viewer';
 import { NameSheet } from './NameSheet';
 
 export function ProfileSection() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { id, fullName, email, role, jobTitle, teamName } = useViewer().member;
+  const isAdmin = useHasPermission('org.manage');
   const [isEditing, setIsEditing] = useState(false);
 
   return (
@@ -18,15 +19,15 @@ export function ProfileSection() {
       <ListSection
         title={t('settings.profile')}
         action={{ label: t('settings.editName'), onPress: () => setIsEditing(true) }}
-        note={t('settings.profileNote')}
+        note={t(isAdmin ? 'settings.adminProfileNote' : 'settings.profileNote')}
       >
         <ListItem
           title={fullName}
           description={email}
           left={<InitialsAvatar name={fullName} size={48} />}
         />
-        <ListItem title={t('settings.role')} value={t(`roles.${role}`)} />
-        <ListItem title={t('settings.jobTitle')} value={jobTitle || t('common.none')} />
+        <ListItem title={t('members.fields.role')} value={t(`roles.${role}`)} />
+        <ListItem title={t('members.fields.jobTitle')} value={jobTitle || t('common.none')} />
         <ListItem title={t('common.team')} value={teamName ?? t('common.none')} />
         <ListItem
           title={t('settings.record')}

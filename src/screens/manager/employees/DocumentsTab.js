@@ -43,6 +43,7 @@ function AddDocumentButton({ memberId }) {
 
   return (
     <ActionButton
+      icon="plus"
       label={t('documents.add')}
       isLoading={upload.isPending}
       onPress={() => addDocument().catch(showErrorToast)}

@@ -1,10 +1,9 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../../components/AppText';
 import { FilterTabs } from '../../../components/FilterTabs';
 import { InitialsAvatar } from '../../../components/InitialsAvatar';
-import { QueryPlaceholder } from '../../../components/QueryPlaceholder';
+import { PageHeading } from '../../../components/PageHeading';
+import { PlaceholderPage } from '../../../components/PlaceholderPage';
 import { useMember } from '../../../queries/members';
 import { spacing } from '../../../theme/tokens';
 import { hasDisplayableData } from '../../../utils/queryState';
@@ -20,28 +19,31 @@ const COMPONENT_BY_TAB = {
   notes: NotesTab,
   documents: DocumentsTab,
 };
+const TABS = Object.keys(COMPONENT_BY_TAB);
 
-export function EmployeeScreen({ route }) {
+/** The optional route param `tab` selects one of `TABS`. */
+export function EmployeeScreen({ navigation, route }) {
   const { t } = useTranslation();
   const memberQuery = useMember(route.params.id);
-  const [tab, setTab] = useState('profile');
+  const tab = TABS.includes(route.params.tab) ? route.params.tab : 'profile';
 
   if (!hasDisplayableData(memberQuery)) {
-    return <QueryPlaceholder query={memberQuery} />;
+    return <PlaceholderPage query={memberQuery} />;
   }
 
   const Tab = COMPONENT_BY_TAB[tab];
-  const tabOptions = Object.keys(COMPONENT_BY_TAB).map(value => ({
-    value,
-    label: t(`members.tabs.${value}`),
-  }));
+  const tabOptions = TABS.map(value => ({ value, label: t(`members.tabs.${value}`) }));
   return (
     <Tab
       memberQuery={memberQuery}
       header={
         <View style={styles.header}>
           <MemberHeading member={memberQuery.data} />
-          <FilterTabs options={tabOptions} value={tab} onChange={setTab} />
+          <FilterTabs
+            options={tabOptions}
+            value={tab}
+            onChange={value => navigation.setParams({ tab: value })}
+          />
         </View>
       }
     />
@@ -53,11 +55,9 @@ function MemberHeading({ member: { fullName, jobTitle, status } }) {
     <View style={styles.heading}>
       <InitialsAvatar name={fullName} size={56} />
       <View style={styles.headingText}>
-        <AppText variant="heading" role="heading">
-          {fullName}
-        </AppText>
-        {jobTitle ? <AppText variant="detail">{jobTitle}</AppText> : null}
-        <MemberStatusLabel status={status} />
+        <PageHeading title={fullName} subtitle={jobTitle}>
+          <MemberStatusLabel status={status} />
+        </PageHeading>
       </View>
     </View>
   );
@@ -65,6 +65,6 @@ function MemberHeading({ member: { fullName, jobTitle, status } }) {
 
 const styles = StyleSheet.create({
   header: { gap: spacing.lg },
-  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  headingText: { flex: 1, gap: 2 },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  headingText: { flex: 1 },
 });

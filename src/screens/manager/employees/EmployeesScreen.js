@@ -1,3 +1,5 @@
+import { sumBy } from '@hourwell/domain/collections';
+import { MEMBER_STATUSES } from '@hourwell/domain/members/schemas';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,6 +16,12 @@ import { MemberStatusLabel } from './MemberStatusLabel';
 
 const STATUS_FILTERS = ['all', 'active', 'invited', 'inactive'];
 
+function countMembers({ countByStatus }, statusFilter) {
+  return statusFilter === 'all'
+    ? sumBy(MEMBER_STATUSES, status => countByStatus[status])
+    : countByStatus[statusFilter];
+}
+
 export function EmployeesScreen({ navigation }) {
   const { t } = useTranslation();
   const canManageOrg = useHasPermission('org.manage');
@@ -26,7 +34,7 @@ export function EmployeesScreen({ navigation }) {
   const statusOptions = STATUS_FILTERS.map(value => ({
     value,
     label: t(`members.statuses.${value}`),
-    count: membersQuery.data?.countByStatus[value],
+    count: membersQuery.data && countMembers(membersQuery.data, value),
   }));
 
   return (
@@ -42,6 +50,7 @@ export function EmployeesScreen({ navigation }) {
       footer={
         canManageOrg ? (
           <ActionButton
+            icon="plus"
             label={t('screens.InviteMember')}
             onPress={() => navigation.navigate('InviteMember')}
           />

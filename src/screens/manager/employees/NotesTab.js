@@ -27,7 +27,11 @@ export function NotesTab({ memberQuery, header }) {
         header={header}
         footer={
           canAdd ? (
-            <ActionButton label={t('progressNotes.add')} onPress={() => setIsAdding(true)} />
+            <ActionButton
+              icon="plus"
+              label={t('progressNotes.add')}
+              onPress={() => setIsAdding(true)}
+            />
           ) : null
         }
         empty={{

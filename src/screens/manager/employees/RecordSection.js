@@ -9,13 +9,15 @@ export function RecordSection({ member, section, children }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const canEdit = useHasPermission('org.manage');
+  const title = t(`members.sections.${section}`);
   const editAction = {
     label: t('common.edit'),
+    accessibilityLabel: t('members.editSection', { section: title }),
     onPress: () => navigation.navigate('EditMember', { id: member.id, section }),
   };
 
   return (
-    <ListSection title={t(`members.sections.${section}`)} action={canEdit ? editAction : undefined}>
+    <ListSection title={title} action={canEdit ? editAction : undefined}>
       {children}
     </ListSection>
   );
