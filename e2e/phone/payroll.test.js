@@ -55,6 +55,16 @@ it('prefills the next period, and leads from its warning to the adjustment', asy
   expect(screen.getByText('8 Jun – 14 Jun 2026')).toBeOnTheScreen();
 });
 
+it("opens the member's Pay tab from a missing pay rate warning", async () => {
+  const { admin, period } = await createPayrollFixture(server, { employee: { hourlyRate: null } });
+  await launchAppAs(server, admin, { link: `/payroll/${period.id}` });
+
+  await pressElement('tab', /^Warnings/);
+  await pressButton('Eve Employee');
+
+  expect(await screen.findByRole('tab', { name: 'Pay', selected: true })).toBeOnTheScreen();
+});
+
 it('lets an employee share their payslip, and keeps showing it offline', async () => {
   const { employee } = await createFinalizedFixture(server);
   const phone = await launchAppAs(server, employee, { link: '/pay' });

@@ -2,13 +2,18 @@ import { getPayslipFileName, getPeriodFileName } from '@hourwell/domain/payroll/
 import { keepPreviousData } from '@tanstack/react-query';
 import { useServices } from '../services/ServicesContext';
 import { useApiList, useApiMutation, useApiQuery } from './api';
+import { CALCULATION_CONFIG, getRefetchOptions } from './calculation';
 import { HOURS_TOPICS } from './timesheets';
 
 const PAYROLL_TOPICS = ['payroll'];
+const ADMIN_EDIT_TOPICS = [...PAYROLL_TOPICS, 'members', 'org'];
 const DRAFT_TOPICS = [...PAYROLL_TOPICS, ...HOURS_TOPICS, 'requests'];
 
-// These calls calculate every payslip of the organization.
-const WHOLE_PERIOD_CONFIG = { timeout: 120_000 };
+function getPeriodRefetchOptions({ state }, isLive) {
+  return state === 'draft'
+    ? getRefetchOptions({ isLive, liveTopics: DRAFT_TOPICS, topics: ADMIN_EDIT_TOPICS })
+    : { topics: PAYROLL_TOPICS };
+}
 
 export function usePayPeriods() {
   return useApiList('/payperiods', { topics: PAYROLL_TOPICS });
@@ -18,20 +23,24 @@ export function usePayPeriod(periodId) {
   return useApiQuery(`/payperiods/${periodId}`, { topics: PAYROLL_TOPICS });
 }
 
-export function usePeriodSummary(periodId) {
-  const { api } = useServices();
-  const path = `/payperiods/${periodId}/summary`;
+export function usePeriodSummary(period) {
+  const { api, queryClient } = useServices();
+  const path = `/payperiods/${period.id}/summary`;
+  const queryKey = [path];
+
   return useApiQuery(path, {
-    topics: DRAFT_TOPICS,
-    queryFn: () => api.get(path, {}, WHOLE_PERIOD_CONFIG),
+    queryKey,
+    queryFn: () => api.get(path, {}, CALCULATION_CONFIG),
+    ...getPeriodRefetchOptions(period, queryClient.getQueryData(queryKey)?.isLive),
   });
 }
 
-export function usePeriodPayslips(periodId, params) {
-  return useApiList(`/payperiods/${periodId}/payslips`, {
-    params,
-    topics: DRAFT_TOPICS,
+/** `isLive` comes from the period's summary. */
+export function usePeriodPayslips(period, { search, isLive }) {
+  return useApiList(`/payperiods/${period.id}/payslips`, {
+    params: { search },
     placeholderData: keepPreviousData,
+    ...getPeriodRefetchOptions(period, isLive),
   });
 }
 
@@ -61,7 +70,7 @@ export function useDeletePeriod(periodId) {
 
 export function useFinalizePeriod(periodId) {
   return usePayrollMutation((api, input) =>
-    api.post(`/payperiods/${periodId}/finalize`, input, WHOLE_PERIOD_CONFIG),
+    api.post(`/payperiods/${periodId}/finalize`, input, CALCULATION_CONFIG),
   );
 }
 

@@ -1,15 +1,11 @@
 import { getReportFileName } from '@hourwell/domain/reports/ranges';
-import { MINUTE_MS } from '@hourwell/domain/time';
 import { useMutation } from '@tanstack/react-query';
 import { useServices } from '../services/ServicesContext';
 import { useAdapters } from '../stores/device';
 import { useApiList, useApiMutation } from './api';
+import { CALCULATION_CONFIG, getRefetchOptions } from './calculation';
 import { HOURS_TOPICS } from './timesheets';
 
-// A long range of a large organization takes more than the default timeout.
-const CALCULATION_CONFIG = { timeout: 2 * MINUTE_MS };
-
-/** Follows realtime events once the server has marked the report `isLive`; a large one only polls. */
 export function useReport(type, range) {
   const { api, queryClient } = useServices();
   const path = `/reports/${type}`;
@@ -19,9 +15,7 @@ export function useReport(type, range) {
   return useApiList(path, {
     queryKey,
     queryFn: ({ pageParam }) => api.get(path, { ...range, cursor: pageParam }, CALCULATION_CONFIG),
-    topics: isLive ? HOURS_TOPICS : [],
-    // A live report polls too, because no event marks the end of a shift.
-    refetchInterval: MINUTE_MS,
+    ...getRefetchOptions({ isLive, liveTopics: HOURS_TOPICS }),
   });
 }
 

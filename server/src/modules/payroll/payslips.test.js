@@ -39,6 +39,12 @@ describe('pay periods', () => {
     assert.equal((await getEmployeePayslip(fixture)).gross, 4615.38);
   });
 
+  it('marks the summary of a small period as live', async () => {
+    const fixture = await createPayrollFixture(server);
+
+    assert.equal((await getPeriodSummary(fixture)).isLive, true);
+  });
+
   it('creates one of two simultaneous periods that share a date', async () => {
     const { admin } = await createOrg(server);
 

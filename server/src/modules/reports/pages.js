@@ -1,4 +1,4 @@
-import { countDates } from '@hourwell/domain/time';
+import { isLiveCalculation } from '@hourwell/domain/liveUpdates';
 import { and, eq } from 'drizzle-orm';
 import { matchAny } from '../../db/filters.js';
 import { selectPage } from '../../db/pagination.js';
@@ -7,12 +7,9 @@ import { memberSortKey } from '../members/lookup.js';
 import { members } from '../members/tables.js';
 import { calculateReport, listMemberRows } from './calculation.js';
 
-// Above this product of members and dates, a report costs too much to repeat on every change.
-const MAX_LIVE_MEMBER_DAYS = 15_000;
-
 async function isLiveRange(context, range) {
   const memberCount = await context.db.$count(members, buildScopeFilter(context, 'reports.read'));
-  return memberCount * countDates(range) <= MAX_LIVE_MEMBER_DAYS;
+  return isLiveCalculation(memberCount, range);
 }
 
 /** Returns the first `limit` of `rows`, with the member cursor at which the calculation resumes. */

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/AppText';
+import { Callout } from '../../../components/Callout';
 import { FilterTabs } from '../../../components/FilterTabs';
-import { Page } from '../../../components/Page';
+import { PlaceholderPage } from '../../../components/PlaceholderPage';
 import { QueryList } from '../../../components/QueryList';
-import { QueryPlaceholder } from '../../../components/QueryPlaceholder';
 import { SearchInput } from '../../../components/SearchInput';
 import { usePayPeriod, usePeriodPayslips, usePeriodSummary } from '../../../queries/payroll';
 import { hasDisplayableData } from '../../../utils/queryState';
@@ -19,9 +19,7 @@ export function PayPeriodScreen({ route }) {
   return hasDisplayableData(periodQuery) ? (
     <PeriodDetails key={route.params.id} period={periodQuery.data} />
   ) : (
-    <Page>
-      <QueryPlaceholder query={periodQuery} />
-    </Page>
+    <PlaceholderPage query={periodQuery} />
   );
 }
 
@@ -29,9 +27,9 @@ function PeriodDetails({ period }) {
   const { t } = useTranslation();
   const [selectedTab, setSelectedTab] = useState('payslips');
   const [search, setSearch] = useState('');
-  const payslipsQuery = usePeriodPayslips(period.id, { search });
-  const summaryQuery = usePeriodSummary(period.id);
+  const summaryQuery = usePeriodSummary(period);
   const summary = summaryQuery.data;
+  const payslipsQuery = usePeriodPayslips(period, { search, isLive: summary?.isLive });
   const isDraft = period.state === 'draft';
   const tab = isDraft ? selectedTab : 'payslips';
 
@@ -53,7 +51,7 @@ function PeriodDetails({ period }) {
     warnings: {
       query: { ...summaryQuery, data: summary && { items: summary.warnings } },
       getKey: getWarningKey,
-      renderItem: ({ item }) => <WarningListItem warning={item} showsName />,
+      renderItem: ({ item }) => <WarningListItem warning={item} isNameShown />,
       empty: {
         icon: 'check-circle',
         title: t('payroll.noWarnings'),
@@ -72,6 +70,9 @@ function PeriodDetails({ period }) {
       header={
         <>
           <PeriodTotals period={period} summaryQuery={summaryQuery} />
+          {isDraft && summary?.isLive === false ? (
+            <Callout icon="refresh-cw" text={t('payroll.largePeriod')} />
+          ) : null}
           {isDraft ? <FilterTabs options={tabOptions} value={tab} onChange={selectTab} /> : null}
           {tab === 'payslips' ? (
             <SearchInput onSearch={setSearch} />

@@ -23,9 +23,11 @@ export function PayeeListItem({ payslip }) {
       onPress={() => navigation.navigate('Payslip', { id })}
     >
       {bonus > 0 ? (
-        <StatusLabel tone="info" label={t('payroll.hasBonus', { amount: formatMoney(bonus) })} />
+        <StatusLabel tone="neutral" label={t('payroll.hasBonus', { amount: formatMoney(bonus) })} />
       ) : null}
-      {grossAdjustment === 0 ? null : <StatusLabel tone="info" label={t('payroll.isAdjusted')} />}
+      {grossAdjustment === 0 ? null : (
+        <StatusLabel tone="neutral" label={t('payroll.isAdjusted')} />
+      )}
     </ListItem>
   );
 }

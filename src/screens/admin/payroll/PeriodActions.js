@@ -23,7 +23,6 @@ export function PeriodActions({ period, summary }) {
       <ButtonRow>
         <ActionButton
           variant="secondary"
-          icon="share"
           label={t('payroll.export')}
           isLoading={exportMutation.isPending}
           onPress={() => exportMutation.mutate(undefined, { onError: showErrorToast })}

@@ -18,7 +18,11 @@ export function PeriodTotals({ period, summaryQuery }) {
   const { t } = useTranslation();
   const canEdit = useHasPermission('org.manage') && period.state === 'draft';
   const [isEditing, setIsEditing] = useState(false);
-  const editAction = { label: t('common.edit'), onPress: () => setIsEditing(true) };
+  const editAction = {
+    label: t('common.edit'),
+    accessibilityLabel: t('payroll.editPeriod'),
+    onPress: () => setIsEditing(true),
+  };
 
   return (
     <>

@@ -25,16 +25,16 @@ function getWarningRoute({ code, memberId, recordId, payslipId }, isAdmin) {
     case 'pending_leave':
       return ['LeaveRequest', { id: recordId }];
     case 'pay_rate_unset':
-      return ['Employee', { id: memberId }];
+      return ['Employee', { id: memberId, tab: 'pay' }];
     case 'deduction_rate_unset':
-      return isAdmin ? ['OrgSettings'] : ['Employee', { id: memberId }];
+      return isAdmin ? ['OrgSettings'] : ['Employee', { id: memberId, tab: 'pay' }];
     default:
       // A member who left before this period has only the earlier payslip, `recordId`.
       return ['Payslip', payslipId ? { id: payslipId, edit: 'adjustment' } : { id: recordId }];
   }
 }
 
-export function WarningListItem({ warning, showsName }) {
+export function WarningListItem({ warning, isNameShown }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatMoney } = useFormat();
@@ -48,10 +48,10 @@ export function WarningListItem({ warning, showsName }) {
 
   return (
     <ListItem
-      title={showsName ? warning.fullName : title}
+      title={isNameShown ? warning.fullName : title}
       onPress={() => navigation.navigate(...getWarningRoute(warning, isAdmin))}
     >
-      {showsName ? (
+      {isNameShown ? (
         <StatusLabel tone={isBlockingWarning(warning) ? 'danger' : 'warning'} label={title} />
       ) : null}
       <AppText variant="detail">{t(`payroll.warningTexts.${warning.code}`, textValues)}</AppText>

@@ -39,7 +39,6 @@ export function MyPayScreen({ navigation }) {
       renderItem={({ item }) => (
         <ListItem
           title={formatPeriod(item)}
-          icon="file-text"
           description={t('myPay.net', { amount: formatMoney(item.net) })}
           onPress={() => navigation.navigate('Payslip', { id: item.id })}
         />

@@ -68,13 +68,14 @@ function WeekdayColumn({ item: { weekday, efficiencyPct }, maxPct }) {
         <ReferenceLine y={getY(REFERENCE_PCT)} />
         <Line x1={0} x2="100%" y1={PLOT_HEIGHT} y2={PLOT_HEIGHT} stroke={colors.outline} />
       </Svg>
-      <AppText {...LABEL_PROPS}>{t(`reports.shortWeekdays.${weekday}`)}</AppText>
+      <AppText {...LABEL_PROPS}>{t(`members.shortWeekdays.${weekday}`)}</AppText>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  columns: { flexDirection: 'row' },
+  // The columns keep one baseline when a value wraps.
+  columns: { flexDirection: 'row', alignItems: 'flex-end' },
   column: { flex: 1, gap: spacing.xs },
   value: { color: colors.text },
   legend: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },

@@ -1,8 +1,10 @@
 import { formatReportRange } from '@hourwell/domain/reports/ranges';
 import { forwardSchema } from '@hourwell/domain/reports/schemas';
 import { useTranslation } from 'react-i18next';
+import { EmptyView } from '../../../components/EmptyView';
 import { FormSheet } from '../../../components/form/FormSheet';
 import { FormTextInput } from '../../../components/form/FormTextInput';
+import { ModalSheet } from '../../../components/ModalSheet';
 import { useApiForm } from '../../../hooks/useApiForm';
 import { useForwardReport, useReportRecipients } from '../../../queries/reports';
 import { showToast } from '../../../utils/toast';
@@ -29,14 +31,25 @@ export function ForwardSheet({ type, range, onClose }) {
     },
   });
 
+  const sheetProps = {
+    title: t('reports.forwardTitle'),
+    subtitle: `${t(`reports.types.${type}.title`)}\n${formatReportRange(range)}`,
+    onClose,
+  };
+
+  if (recipientsQuery.data?.items.length === 0) {
+    return (
+      <ModalSheet {...sheetProps}>
+        <EmptyView
+          icon="users"
+          title={t('reports.noRecipients')}
+          text={t('reports.noRecipientsHint')}
+        />
+      </ModalSheet>
+    );
+  }
   return (
-    <FormSheet
-      form={form}
-      title={t('reports.forwardTitle')}
-      subtitle={`${t(`reports.types.${type}.title`)}\n${formatReportRange(range)}`}
-      submitLabel={t('reports.send')}
-      onClose={onClose}
-    >
+    <FormSheet form={form} submitLabel={t('reports.send')} {...sheetProps}>
       <RecipientsField form={form} query={recipientsQuery} />
       <FormTextInput form={form} name="note" label={t('reports.note')} multiline />
     </FormSheet>

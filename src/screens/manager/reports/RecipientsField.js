@@ -1,7 +1,6 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../../components/ActionButton';
-import { EmptyView } from '../../../components/EmptyView';
 import { FieldFrame } from '../../../components/form/FieldFrame';
 import { InitialsAvatar } from '../../../components/InitialsAvatar';
 import { ListSection } from '../../../components/ListSection';
@@ -44,15 +43,6 @@ function RecipientList({ recipients, selectedIds, onChange }) {
     onChange(selectedIds.includes(id) ? otherIds : [...otherIds, id]);
   }
 
-  if (recipients.length === 0) {
-    return (
-      <EmptyView
-        icon="users"
-        title={t('reports.noRecipients')}
-        text={t('reports.noRecipientsHint')}
-      />
-    );
-  }
   return (
     <ListSection>
       {recipients.map(({ id, fullName, role }) => (
