@@ -9,6 +9,19 @@ export function formatDate(date, pattern = 'EEE d MMM') {
   return format(new UTCDateMini(date), pattern);
 }
 
+export function formatFullDate(date) {
+  return formatDate(date, 'd MMM yyyy');
+}
+
+/** Returns "1 Jun – 30 Jun 2026", or both years when they differ. */
+export function formatFullDateRange(from, to) {
+  if (from === to) {
+    return formatFullDate(to);
+  }
+  const isSameYear = from.slice(0, 4) === to.slice(0, 4);
+  return `${isSameYear ? formatDate(from, 'd MMM') : formatFullDate(from)} – ${formatFullDate(to)}`;
+}
+
 export function formatDateRange(from, to, pattern) {
   const fromText = formatDate(from, pattern);
   return from === to ? fromText : `${fromText} – ${formatDate(to, pattern)}`;

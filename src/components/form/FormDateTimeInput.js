@@ -1,4 +1,4 @@
-import { formatDate, formatTimeOfDay } from '@hourwell/domain/format';
+import { formatDate, formatFullDate, formatTimeOfDay } from '@hourwell/domain/format';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useViewer } from '../../queries/viewer';
@@ -19,7 +19,7 @@ export function FormDateTimeInput({ form, name, label, hint, mode = 'date', onCh
       return formatTimeOfDay(value, device.uses24HourClock);
     }
     const isCurrentYear = value.slice(0, 4) === today.slice(0, 4);
-    return isCurrentYear ? formatDate(value) : formatDate(value, 'd MMM yyyy');
+    return isCurrentYear ? formatDate(value) : formatFullDate(value);
   }
 
   function selectValue(value) {

@@ -51,7 +51,7 @@ export function ProfileFields({ form, member }) {
         noneLabel={t('members.noManager')}
       />
       <FormTextInput form={form} name="jobTitle" label={t('members.optionalJobTitle')} />
-      <FormDateTimeInput {...getFieldProps('hireDate')} />
+      <FormDateTimeInput {...getFieldProps('hireDate')} hint={t('members.hints.hireDate')} />
     </>
   );
 }

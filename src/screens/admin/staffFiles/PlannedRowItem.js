@@ -1,4 +1,4 @@
-import { formatDate, formatDays, formatHours } from '@hourwell/domain/format';
+import { formatDays, formatFullDate, formatHours } from '@hourwell/domain/format';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
@@ -15,7 +15,7 @@ function useFieldFormatter() {
   const formatPercentage = value => t('staffFiles.percentage', { value });
   const formatterByField = {
     role: role => t(`roles.${role}`),
-    hireDate: date => formatDate(date, 'd MMM yyyy'),
+    hireDate: formatFullDate,
     workingWeekdays: weekdays => weekdays.map(weekday => t(`weekdays.${weekday}`)).join(', '),
     hoursPerDay: formatHours,
     payType: payType => t(`staffFiles.payTypes.${payType}`),

@@ -1,4 +1,4 @@
-import { formatDays, formatHours } from '@hourwell/domain/format';
+import { formatDays, formatFullDate, formatHours } from '@hourwell/domain/format';
 import { convertDaysToHours } from '@hourwell/domain/leave/balance';
 import { getProjectionRange } from '@hourwell/domain/leave/projection';
 import { addMonthsToDate } from '@hourwell/domain/time';
@@ -12,7 +12,7 @@ import { ModalSheet } from '../../../components/ModalSheet';
 import { QueryView } from '../../../components/QueryView';
 import { useProjection } from '../../../queries/leave';
 import { useViewer } from '../../../queries/viewer';
-import { formatChange, formatFullDate } from './balanceText';
+import { formatChange } from './balanceText';
 
 const INITIAL_MONTH_COUNT = 3;
 

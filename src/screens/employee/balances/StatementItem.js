@@ -1,4 +1,4 @@
-import { formatDateRange } from '@hourwell/domain/format';
+import { formatDateRange, formatFullDate } from '@hourwell/domain/format';
 import { roundDays } from '@hourwell/domain/leave/balance';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { ListItem } from '../../../components/ListItem';
 import { StatusLabel } from '../../../components/StatusLabel';
-import { formatChange, formatFullDate } from './balanceText';
+import { formatChange } from './balanceText';
 
 function describeSource(t, entry) {
   if (entry.leaveRequestId) {

@@ -33,7 +33,3 @@ export function formatChange(days) {
   const roundedDays = roundDays(days);
   return roundedDays > 0 ? `+${roundedDays}` : String(roundedDays).replace('-', '−');
 }
-
-export function formatFullDate(date) {
-  return formatDate(date, 'd MMM yyyy');
-}

@@ -1,4 +1,4 @@
-import { formatDateRange } from '@hourwell/domain/format';
+import { formatDateRange, formatFullDateRange } from '@hourwell/domain/format';
 import { useViewer } from '../../../queries/viewer';
 
 /** Returns a function that formats a request's dates, with the year when it is not this year. */
@@ -7,6 +7,8 @@ export function useLeaveDatesFormatter() {
 
   return ({ startDate, endDate }) => {
     const isCurrentYear = startDate.startsWith(currentYear) || endDate.startsWith(currentYear);
-    return formatDateRange(startDate, endDate, isCurrentYear ? undefined : 'd MMM yyyy');
+    return isCurrentYear
+      ? formatDateRange(startDate, endDate)
+      : formatFullDateRange(startDate, endDate);
   };
 }

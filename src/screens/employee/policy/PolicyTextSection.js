@@ -1,3 +1,4 @@
+import { formatFullDate } from '@hourwell/domain/format';
 import { getDateInZone } from '@hourwell/domain/time';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
@@ -10,7 +11,6 @@ import { QueryPlaceholder } from '../../../components/QueryPlaceholder';
 import { usePolicy } from '../../../queries/leave';
 import { useViewer } from '../../../queries/viewer';
 import { spacing } from '../../../theme/tokens';
-import { formatFullDate } from '../balances/balanceText';
 
 // A longer text starts collapsed, so that the leave types stay within reach.
 const MAX_EXPANDED_LENGTH = 600;

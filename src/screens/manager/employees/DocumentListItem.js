@@ -1,3 +1,4 @@
+import { formatFullDate } from '@hourwell/domain/format';
 import { canDeleteDocument } from '@hourwell/domain/members/documents';
 import { getDateInZone } from '@hourwell/domain/time';
 import { useTranslation } from 'react-i18next';
@@ -9,7 +10,7 @@ import { useDeleteDocument, useOpenDocument } from '../../../queries/documents';
 import { useViewer } from '../../../queries/viewer';
 import { colors, sizes, spacing } from '../../../theme/tokens';
 import { showErrorToast, showToast } from '../../../utils/toast';
-import { formatFileSize, formatRecordDate } from './recordText';
+import { formatFileSize } from './recordText';
 
 export function DocumentListItem({ document }) {
   const { t } = useTranslation();
@@ -17,7 +18,7 @@ export function DocumentListItem({ document }) {
   const download = useOpenDocument();
   const canDelete = canDeleteDocument(actor, document);
   const summary = t('documents.summary', {
-    date: formatRecordDate(getDateInZone(document.createdAt, org.timezone)),
+    date: formatFullDate(getDateInZone(document.createdAt, org.timezone)),
     size: formatFileSize(t, document.sizeBytes),
     name: document.uploaderName,
   });

@@ -1,3 +1,4 @@
+import { formatFullDate } from '@hourwell/domain/format';
 import { progressNoteSchema } from '@hourwell/domain/members/schemas';
 import { hasMemberPermission } from '@hourwell/domain/permissions';
 import { useState } from 'react';
@@ -12,7 +13,6 @@ import { useApiForm } from '../../../hooks/useApiForm';
 import { useAddProgressNote } from '../../../queries/members';
 import { useViewer } from '../../../queries/viewer';
 import { showToast } from '../../../utils/toast';
-import { formatRecordDate } from './recordText';
 
 export function NotesTab({ memberQuery, header }) {
   const { t } = useTranslation();
@@ -40,7 +40,7 @@ export function NotesTab({ memberQuery, header }) {
           text: t(canAdd ? 'progressNotes.emptyAuthorHint' : 'progressNotes.emptyReaderHint'),
         }}
         renderItem={({ item: note }) => (
-          <ListItem title={note.authorName} description={formatRecordDate(note.date)}>
+          <ListItem title={note.authorName} description={formatFullDate(note.date)}>
             <AppText selectable>{note.text}</AppText>
           </ListItem>
         )}

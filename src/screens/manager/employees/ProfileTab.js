@@ -1,4 +1,4 @@
-import { formatHours } from '@hourwell/domain/format';
+import { formatFullDate, formatHours } from '@hourwell/domain/format';
 import { listWeekdays } from '@hourwell/domain/members/weekdays';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
@@ -12,7 +12,6 @@ import { useHasPermission, useViewer } from '../../../queries/viewer';
 import { BalanceListItem } from '../../employee/balances/BalanceListItem';
 import { MemberActions } from './MemberActions';
 import { FieldItem, RecordSection } from './RecordSection';
-import { formatRecordDate } from './recordText';
 
 export function ProfileTab({ memberQuery, header }) {
   const canManageOrg = useHasPermission('org.manage');
@@ -40,9 +39,9 @@ function DetailsSection({ member }) {
       <FieldItem name="teamId" text={member.teamName} />
       {member.managerName ? <FieldItem name="managerId" text={member.managerName} /> : null}
       <FieldItem name="approver" text={member.approverName ?? t('members.admins')} />
-      <FieldItem name="hireDate" text={formatRecordDate(member.hireDate)} />
+      <FieldItem name="hireDate" text={formatFullDate(member.hireDate)} />
       {member.deactivationDate ? (
-        <FieldItem name="deactivationDate" text={formatRecordDate(member.deactivationDate)} />
+        <FieldItem name="deactivationDate" text={formatFullDate(member.deactivationDate)} />
       ) : null}
     </RecordSection>
   );
@@ -53,7 +52,7 @@ function HoursSection({ member }) {
   const navigation = useNavigation();
   const weekdayNames = listWeekdays(useViewer().org.weekStart)
     .filter(weekday => member.workingWeekdays.includes(weekday))
-    .map(weekday => t(`members.shortWeekdays.${weekday}`));
+    .map(weekday => t(`shortWeekdays.${weekday}`));
 
   return (
     <RecordSection member={member} section="hours">

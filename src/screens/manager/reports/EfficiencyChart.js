@@ -68,7 +68,7 @@ function WeekdayColumn({ item: { weekday, efficiencyPct }, maxPct }) {
         <ReferenceLine y={getY(REFERENCE_PCT)} />
         <Line x1={0} x2="100%" y1={PLOT_HEIGHT} y2={PLOT_HEIGHT} stroke={colors.outline} />
       </Svg>
-      <AppText {...LABEL_PROPS}>{t(`members.shortWeekdays.${weekday}`)}</AppText>
+      <AppText {...LABEL_PROPS}>{t(`shortWeekdays.${weekday}`)}</AppText>
     </View>
   );
 }
