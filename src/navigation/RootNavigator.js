@@ -1,6 +1,6 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useState } from 'react';
+import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Portal } from 'react-native-paper';
 import { useViewer } from '../queries/viewer';
@@ -25,6 +25,12 @@ const SCREEN_OPTIONS = {
     fontWeight: '600',
   },
 };
+
+/** A deep link can give the top screen another record, which must not inherit its open sheet. */
+function renderKeyedByRecord({ route: { params = {} }, children }) {
+  const idEntries = Object.entries(params).filter(([name]) => /^id$|Id$/.test(name));
+  return <Fragment key={idEntries.join()}>{children}</Fragment>;
+}
 
 export function RootNavigator() {
   return (
@@ -54,7 +60,7 @@ function StackNavigator() {
     >
       {/* Bottom sheets render in this host, where they can read the viewer and navigate. */}
       <Portal.Host>
-        <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+        <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenLayout={renderKeyedByRecord}>
           {routes.map(({ name, component, options }) => (
             <Stack.Screen
               key={name}

@@ -37,7 +37,7 @@ export function useLeaveCalendar(params) {
 }
 
 export function useAbsences(params) {
-  return useApiList('/leave-calendar/absences', { params, topics: REQUEST_TOPICS });
+  return useApiList('/leave-calendar/absences', { params, topics: CALENDAR_TOPICS });
 }
 
 function useLeaveMutation(path) {
