@@ -81,12 +81,24 @@ export async function ensureDevelopmentDatabase() {
   return getDatabaseUrl(databaseName);
 }
 
+async function dropDatabase(name) {
+  try {
+    await executeStatement('postgres', `drop database ${name} with (force)`);
+  } catch (error) {
+    if (error.cause.code !== INSUFFICIENT_PRIVILEGE_CODE) {
+      throw error;
+    }
+    // Only a superuser can force out an autovacuum worker, which a plain drop cancels.
+    await executeStatement('postgres', `drop database ${name}`);
+  }
+}
+
 export async function createTemporaryDatabase() {
   const name = `hourwell_test_${randomBytes(8).toString('hex')}`;
   await createDatabase(name);
   return {
     name,
     url: getDatabaseUrl(name),
-    drop: () => executeStatement('postgres', `drop database ${name} with (force)`),
+    drop: () => dropDatabase(name),
   };
 }
