@@ -6,4 +6,6 @@ module.exports = {
     '@babel/plugin-transform-class-static-block',
     'react-native-worklets/plugin',
   ],
+  // Metro does no tree shaking, so Paper's plugin imports only the components in use.
+  env: { production: { plugins: ['react-native-paper/babel'] } },
 };

@@ -27,7 +27,8 @@ const UNIT_TESTS = '<rootDir>/src/**/*.test.js';
 module.exports = {
   testTimeout: 120_000,
   maxWorkers: '100%',
-  workerIdleMemoryLimit: '2GB',
+  // A worker with a larger heap can take longer to exit than the 500 ms that Jest allows.
+  workerIdleMemoryLimit: '512MB',
   projects: [
     createProject('ios', [FLOW_TESTS, UNIT_TESTS]),
     createProject('android', [FLOW_TESTS]),

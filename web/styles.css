@@ -3,11 +3,6 @@
   src: url('@react-native-vector-icons/feather/fonts/Feather.ttf');
 }
 
-@font-face {
-  font-family: MaterialDesignIcons;
-  src: url('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf');
-}
-
 html,
 body,
 #root {
