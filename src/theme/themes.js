@@ -1,12 +1,12 @@
 import { DefaultTheme } from '@react-navigation/native';
-import { MD3LightTheme, configureFonts } from 'react-native-paper';
+import { DefaultTheme as PaperDefaultTheme, configureFonts } from 'react-native-paper';
 import { colors, toneColors } from './tokens';
 
 export const paperTheme = {
-  ...MD3LightTheme,
+  ...PaperDefaultTheme,
   fonts: configureFonts({ config: { letterSpacing: 0 } }),
   colors: {
-    ...MD3LightTheme.colors,
+    ...PaperDefaultTheme.colors,
     primary: colors.accent,
     onPrimary: colors.onAccent,
     primaryContainer: colors.accentFill,
@@ -23,7 +23,7 @@ export const paperTheme = {
     error: toneColors.danger.text,
     backdrop: colors.backdrop,
     elevation: {
-      ...MD3LightTheme.colors.elevation,
+      ...PaperDefaultTheme.colors.elevation,
       level2: colors.surface,
       level3: colors.surface,
     },
