@@ -1,4 +1,4 @@
-import { addDaysToDate, getStartOfDate, getWeekRange, listDates } from '../time.js';
+import { addDaysToDate, getStartOfDate, getWeekRange, getWeekday, listDates } from '../time.js';
 import { getUnixSecond } from './intervals.js';
 
 const DAYS_PER_WEEK = 7;
@@ -17,17 +17,21 @@ export function getWholeWeekRange({ from, to }, weekStart, marginDays) {
  */
 export function createCalendar(range, { timezone, weekStart }) {
   const dates = listDates(getWholeWeekRange(range, weekStart, DAYS_PER_WEEK));
-  const boundaries = [...dates, addDaysToDate(dates.at(-1), 1)].map(date => ({
-    date,
-    startSecond: getUnixSecond(getStartOfDate(date, timezone)),
-  }));
+  const startSeconds = [...dates, addDaysToDate(dates.at(-1), 1)].map(date =>
+    getUnixSecond(getStartOfDate(date, timezone)),
+  );
 
-  return dates.map((date, index) => ({
-    date,
-    startSecond: boundaries[index].startSecond,
-    endSecond: boundaries[index + 1].startSecond,
-    isInRange: range.from <= date && date <= range.to,
-    isWeekStart: index % DAYS_PER_WEEK === 0,
-    nextWeek: boundaries[index - (index % DAYS_PER_WEEK) + DAYS_PER_WEEK],
-  }));
+  return dates.map((date, index) => {
+    const nextWeekIndex = index - (index % DAYS_PER_WEEK) + DAYS_PER_WEEK;
+    return {
+      index,
+      date,
+      weekday: getWeekday(date),
+      startSecond: startSeconds[index],
+      endSecond: startSeconds[index + 1],
+      isInRange: range.from <= date && date <= range.to,
+      isWeekStart: index % DAYS_PER_WEEK === 0,
+      nextWeek: { index: nextWeekIndex, startSecond: startSeconds[nextWeekIndex] },
+    };
+  });
 }

@@ -14,23 +14,28 @@ export function getEffectiveOutAt({ inAt, outAt }, now) {
   return outAt ?? new Date(Math.min(now, inAt.getTime() + LONG_SESSION_MS));
 }
 
-function createShiftInterval(calendar, shift) {
+function createShiftInterval(calendar, shift, index) {
   const startSecond = getUnixSecond(shift.start);
-  const date = findIntervalAt(calendar, startSecond)?.date;
-  return { shift, date, startSecond, endSecond: getUnixSecond(shift.end) };
+  const dayIndex = findIntervalAt(calendar, startSecond)?.index;
+  return { index, shift, dayIndex, startSecond, endSecond: getUnixSecond(shift.end) };
 }
 
-function collectAttendedShifts(shiftIntervals, punches, now) {
-  const attendedIntervals = punches.map(getAttendedTimes).flatMap(times =>
-    listOverlappingIntervals(shiftIntervals, {
-      startSecond: getUnixSecond(times.inAt),
-      endSecond: getUnixSecond(getEffectiveOutAt(times, now)),
-    }),
-  );
-  return new Set(attendedIntervals.map(interval => interval.shift));
+/** Returns the shifts that have ended, and that no punch overlaps. */
+function listUnattendedShifts(shiftIntervals, punches, now) {
+  const isAttended = shiftIntervals.map(() => false);
+  for (const times of punches.map(getAttendedTimes)) {
+    const startSecond = getUnixSecond(times.inAt);
+    const endSecond = getUnixSecond(getEffectiveOutAt(times, now));
+    for (const { index } of listOverlappingIntervals(shiftIntervals, { startSecond, endSecond })) {
+      isAttended[index] = true;
+    }
+  }
+  return shiftIntervals
+    .filter(({ index, shift }) => !isAttended[index] && shift.end <= now)
+    .map(interval => interval.shift);
 }
 
-/** Returns a function from a date to what the flagged punches give it by their device times. */
+/** Returns a function from a day's index to what the flagged punches give it by their device times. */
 function calculateProposals(calendar, shiftIntervals, punches) {
   if (!punches.some(hasTapFlag)) {
     return () => null;
@@ -38,30 +43,36 @@ function calculateProposals(calendar, shiftIntervals, punches) {
 
   const proposedPunches = punches.map(punch => ({ ...getProposedTimes(punch), recorded: punch }));
   const unflaggedPunches = punches.filter(punch => !hasTapFlag(punch));
-  const getProposedTime = calculateWorkedTime(calendar, shiftIntervals, proposedPunches);
-  const getUnflaggedTime = calculateWorkedTime(calendar, shiftIntervals, unflaggedPunches);
+  const proposedDays = calculateWorkedTime(calendar, shiftIntervals, proposedPunches);
+  const unflaggedDays = calculateWorkedTime(calendar, shiftIntervals, unflaggedPunches);
 
-  return function getProposal(date) {
-    const { segments, workedSeconds } = getProposedTime(date);
+  return function getProposal(dayIndex) {
+    const { segments, workedSeconds } = proposedDays[dayIndex];
     const flaggedPunches = segments.map(segment => segment.punch.recorded).filter(hasTapFlag);
-    const unreviewedSeconds = Math.max(0, workedSeconds - getUnflaggedTime(date).workedSeconds);
+    const unreviewedSeconds = Math.max(0, workedSeconds - unflaggedDays[dayIndex].workedSeconds);
     return flaggedPunches.length > 0 ? { flaggedPunches, workedSeconds, unreviewedSeconds } : null;
   };
 }
 
-/** Overtime falls on the dates on which the week's running total is above the threshold. */
-function calculateOvertimeByDate(calendar, getWorkedTime, overtimeWeeklyHours) {
+/** Overtime falls on the days on which the week's running total is above the threshold. */
+function calculateOvertimeSeconds(calendar, workedDays, overtimeWeeklyHours) {
   const thresholdSeconds = Math.round(overtimeWeeklyHours * SECONDS_PER_HOUR);
-  const overtimeSecondsByDate = new Map();
   let weekSeconds = 0;
 
-  for (const { date, isWeekStart } of calendar) {
-    const { workedSeconds } = getWorkedTime(date);
+  return calendar.map(({ index, isWeekStart }) => {
+    const { workedSeconds } = workedDays[index];
     weekSeconds = (isWeekStart ? 0 : weekSeconds) + workedSeconds;
-    const excessSeconds = Math.max(0, weekSeconds - thresholdSeconds);
-    overtimeSecondsByDate.set(date, Math.min(workedSeconds, excessSeconds));
+    return Math.min(workedSeconds, Math.max(0, weekSeconds - thresholdSeconds));
+  });
+}
+
+/** Returns the shifts that start on each day of `calendar`. */
+function groupShiftsByDay(calendar, shiftIntervals) {
+  const shiftsByDay = calendar.map(() => []);
+  for (const { dayIndex, shift } of shiftIntervals) {
+    shiftsByDay[dayIndex]?.push(shift);
   }
-  return overtimeSecondsByDate;
+  return shiftsByDay;
 }
 
 /**
@@ -73,33 +84,33 @@ export function calculateDailyHours(
   { punches, shifts, leaveDates },
   { calendar, overtimeWeeklyHours, now },
 ) {
-  const shiftIntervals = shifts.map(shift => createShiftInterval(calendar, shift));
+  const shiftIntervals = shifts.map((shift, index) => createShiftInterval(calendar, shift, index));
   const shiftPunches = shifts.map(shift => ({ inAt: shift.start, outAt: shift.end }));
-  const getWorkedTime = calculateWorkedTime(calendar, shiftIntervals, punches);
-  const getScheduledTime = calculateWorkedTime(calendar, shiftIntervals, shiftPunches);
+  const workedDays = calculateWorkedTime(calendar, shiftIntervals, punches);
+  const scheduledDays = calculateWorkedTime(calendar, shiftIntervals, shiftPunches);
   const getProposal = calculateProposals(calendar, shiftIntervals, punches);
 
-  const overtimeByDate = calculateOvertimeByDate(calendar, getWorkedTime, overtimeWeeklyHours);
-  const shiftIntervalsByDate = groupBy(shiftIntervals, interval => interval.date);
+  const overtimeSeconds = calculateOvertimeSeconds(calendar, workedDays, overtimeWeeklyHours);
+  const shiftsByDay = groupShiftsByDay(calendar, shiftIntervals);
   const leaveByDate = groupBy(leaveDates, leaveDate => leaveDate.date);
-  const attendedShifts = collectAttendedShifts(shiftIntervals, punches, now);
-  const isMissed = shift => !attendedShifts.has(shift) && shift.end <= now;
+  const unattendedShifts = listUnattendedShifts(shiftIntervals, punches, now);
+  const isUnattended = shift => unattendedShifts.includes(shift);
 
   return calendar
     .filter(day => day.isInRange)
-    .map(({ date }) => {
-      const { segments, breaks, workedSeconds } = getWorkedTime(date);
-      const dateShifts = (shiftIntervalsByDate.get(date) ?? []).map(interval => interval.shift);
+    .map(({ index, date, weekday }) => {
+      const { segments, breaks, workedSeconds } = workedDays[index];
       const leave = leaveByDate.get(date) ?? [];
-      const proposal = getProposal(date);
+      const proposal = getProposal(index);
       return {
         date,
+        weekday,
         workedSeconds,
-        overtimeSeconds: overtimeByDate.get(date),
-        scheduledSeconds: getScheduledTime(date).workedSeconds,
+        overtimeSeconds: overtimeSeconds[index],
+        scheduledSeconds: scheduledDays[index].workedSeconds,
         unreviewedSeconds: proposal?.unreviewedSeconds ?? 0,
-        shifts: dateShifts,
-        missedShifts: leave.length > 0 ? [] : dateShifts.filter(isMissed),
+        shifts: shiftsByDay[index],
+        missedShifts: leave.length > 0 ? [] : shiftsByDay[index].filter(isUnattended),
         leave,
         segments,
         breaks,

@@ -1,4 +1,4 @@
-import { groupBy, sumBy } from '../collections.js';
+import { sumBy } from '../collections.js';
 import {
   findIntervalAt,
   getOverlapSeconds,
@@ -7,8 +7,6 @@ import {
 } from './intervals.js';
 
 const SECONDS_PER_MINUTE = 60;
-
-const sumSeconds = segments => sumBy(segments, segment => segment.seconds);
 
 /** A tie goes to the earlier item. */
 function findMaxBy(items, getValue) {
@@ -24,13 +22,23 @@ function splitAtWeekEnd(calendar, punch, { startSecond, endSecond }) {
 
   const movedSeconds = Math.max(0, endSecond - day.nextWeek.startSecond);
   const keptSeconds = endSecond - startSecond - movedSeconds;
-  const segment = { punch, date: day.date, seconds: keptSeconds, nextWeekSeconds: movedSeconds };
+  const segment = {
+    punch,
+    dayIndex: day.index,
+    seconds: keptSeconds,
+    nextWeekSeconds: movedSeconds,
+  };
   if (movedSeconds === 0) {
     return [segment];
   }
   return [
     segment,
-    { punch, date: day.nextWeek.date, seconds: movedSeconds, previousWeekSeconds: keptSeconds },
+    {
+      punch,
+      dayIndex: day.nextWeek.index,
+      seconds: movedSeconds,
+      previousWeekSeconds: keptSeconds,
+    },
   ];
 }
 
@@ -38,62 +46,92 @@ function splitAtWeekEnd(calendar, punch, { startSecond, endSecond }) {
 function createSession(calendar, shiftIntervals, punch) {
   const startSecond = getUnixSecond(punch.inAt);
   if (!punch.outAt) {
-    const shift = findIntervalAt(shiftIntervals, startSecond)?.shift;
-    return { startSecond, endSecond: startSecond, shift, segments: [] };
+    const shiftIndex = findIntervalAt(shiftIntervals, startSecond)?.index;
+    return { startSecond, endSecond: startSecond, shiftIndex, segments: [] };
   }
 
   // Device times can be in reverse order.
   const endSecond = Math.max(startSecond, getUnixSecond(punch.outAt));
   const interval = { startSecond, endSecond };
-  const shift = findMaxBy(listOverlappingIntervals(shiftIntervals, interval), shiftInterval =>
+  const shiftIndex = findMaxBy(listOverlappingIntervals(shiftIntervals, interval), shiftInterval =>
     getOverlapSeconds(shiftInterval, interval),
-  )?.shift;
-  return { startSecond, endSecond, shift, segments: splitAtWeekEnd(calendar, punch, interval) };
+  )?.index;
+  return {
+    startSecond,
+    endSecond,
+    shiftIndex,
+    segments: splitAtWeekEnd(calendar, punch, interval),
+  };
 }
 
-function calculateBreak(shift, sessions) {
-  const gaps = sessions
-    .slice(1)
-    .map((session, index) => session.startSecond - sessions[index].endSecond);
-  const punchedOutSeconds = sumBy(gaps, gapSeconds => Math.max(0, gapSeconds));
-  const segments = sessions.flatMap(session => session.segments);
-  const sumDateSeconds = ({ date }) =>
-    sumSeconds(segments.filter(segment => segment.date === date));
+/** Taps that sync together give punches that start in the same second. */
+function compareSessions(first, second) {
+  return first.startSecond - second.startSecond || first.endSecond - second.endSecond;
+}
+
+/** Returns `{ segments, punchedOutSeconds }` at the index of each shift that has a session. */
+function mergeSessionsByShift(sortedSessions) {
+  const attendances = [];
+  for (const { shiftIndex, startSecond, endSecond, segments } of sortedSessions) {
+    if (shiftIndex !== undefined) {
+      const previous = attendances[shiftIndex];
+      attendances[shiftIndex] = {
+        endSecond,
+        segments: previous ? [...previous.segments, ...segments] : segments,
+        punchedOutSeconds: previous
+          ? previous.punchedOutSeconds + Math.max(0, startSecond - previous.endSecond)
+          : 0,
+      };
+    }
+  }
+  return attendances;
+}
+
+function calculateBreak(shift, { segments, punchedOutSeconds }) {
+  const sumDaySeconds = ({ dayIndex }) =>
+    sumBy(segments, segment => (segment.dayIndex === dayIndex ? segment.seconds : 0));
 
   return {
     shift,
-    date: findMaxBy(segments, sumDateSeconds)?.date,
+    dayIndex: findMaxBy(segments, sumDaySeconds)?.dayIndex,
     punchedOutSeconds,
     seconds: Math.max(0, shift.breakMin * SECONDS_PER_MINUTE - punchedOutSeconds),
   };
 }
 
+/** The part of a punch that moves out of the calendar's last week has no day. */
+function addSegment(days, segment) {
+  const day = days[segment.dayIndex];
+  if (day) {
+    day.segments.push(segment);
+    day.workedSeconds += segment.seconds;
+  }
+}
+
+/** The break of a shift whose only punch is open has no day. */
+function deductBreak(days, shiftBreak) {
+  const day = days[shiftBreak.dayIndex];
+  if (day && shiftBreak.shift.breakMin > 0) {
+    day.breaks.push(shiftBreak);
+    day.workedSeconds = Math.max(0, day.workedSeconds - shiftBreak.seconds);
+  }
+}
+
 /**
- * Applies the date and break rules to `punches`, and returns a function from a date to its
- * `{ segments, breaks, workedSeconds }`. Each of the sorted `shiftIntervals` holds its `shift`.
+ * Applies the date and break rules to `punches`, and returns `{ segments, breaks, workedSeconds }`
+ * for each day of `calendar`. Each of the sorted `shiftIntervals` holds its `index` and `shift`.
  */
 export function calculateWorkedTime(calendar, shiftIntervals, punches) {
+  const days = calendar.map(() => ({ segments: [], breaks: [], workedSeconds: 0 }));
   const sessions = punches
     .map(punch => createSession(calendar, shiftIntervals, punch))
-    .sort((first, second) => first.startSecond - second.startSecond);
-  const sessionsByShift = groupBy(
-    sessions.filter(session => session.shift?.breakMin > 0),
-    session => session.shift,
-  );
+    .sort(compareSessions);
 
-  const segmentsByDate = groupBy(
-    sessions.flatMap(session => session.segments),
-    segment => segment.date,
+  for (const { segments } of sessions) {
+    segments.forEach(segment => addSegment(days, segment));
+  }
+  mergeSessionsByShift(sessions).forEach((attendance, shiftIndex) =>
+    deductBreak(days, calculateBreak(shiftIntervals[shiftIndex].shift, attendance)),
   );
-  const breaksByDate = groupBy(
-    [...sessionsByShift].map(([shift, shiftSessions]) => calculateBreak(shift, shiftSessions)),
-    shiftBreak => shiftBreak.date,
-  );
-
-  return function getWorkedTime(date) {
-    const segments = segmentsByDate.get(date) ?? [];
-    const breaks = breaksByDate.get(date) ?? [];
-    const workedSeconds = Math.max(0, sumSeconds(segments) - sumSeconds(breaks));
-    return { segments, breaks, workedSeconds };
-  };
+  return days;
 }

@@ -3,8 +3,15 @@ import Big from 'big.js';
 import { roundDecimal } from '../decimal.js';
 import { SECONDS_PER_HOUR } from '../time.js';
 
+const DECIMAL_COUNT = 2;
+
+// A separate constructor, whose division rounds at the cent instead of the 20th decimal.
+const Money = Big();
+Money.DP = DECIMAL_COUNT;
+Money.RM = Big.roundHalfUp;
+
 export function roundMoney(amount) {
-  return roundDecimal(amount, 2);
+  return roundDecimal(amount, DECIMAL_COUNT);
 }
 
 /** Unlike the unary minus, never returns -0, which is displayed with a sign. */
@@ -17,7 +24,7 @@ export function sumMoney(amounts) {
 }
 
 export function divideMoney(amount, divisor) {
-  return roundMoney(new Big(amount).div(divisor));
+  return roundMoney(new Money(amount).div(divisor));
 }
 
 export function calculatePercentage(amount, ratePct) {

@@ -28,10 +28,11 @@ function calculatePaidLeaveSeconds({ shifts, leave }, hoursPerDay) {
 
 /** Sums `days`, the results of `calculateDailyHours` for the dates of a period. */
 export function calculatePaidTime(days, { hoursPerDay }) {
+  const leaveDays = days.filter(day => day.leave.length > 0);
   return {
     regularSeconds: sumBy(days, day => day.workedSeconds - day.overtimeSeconds),
     overtimeSeconds: sumBy(days, day => day.overtimeSeconds),
-    paidLeaveSeconds: sumBy(days, day => calculatePaidLeaveSeconds(day, hoursPerDay)),
+    paidLeaveSeconds: sumBy(leaveDays, day => calculatePaidLeaveSeconds(day, hoursPerDay)),
   };
 }
 

@@ -1,5 +1,4 @@
 import { convertToHours } from '../hours/dailyHours.js';
-import { getWeekday } from '../time.js';
 
 const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
 const EMPTY_SUM = { workedSeconds: 0, scheduledSeconds: 0 };
@@ -13,7 +12,8 @@ function addSeconds(first, second) {
 
 /** A shift that has not ended would count as scheduled and not worked. */
 function isCountedDay({ shifts, leave }, now) {
-  return shifts.length > 0 && leave.length === 0 && shifts.every(shift => shift.end <= now);
+  const hasEnded = shift => shift.end.getTime() <= now.getTime();
+  return shifts.length > 0 && leave.length === 0 && shifts.every(hasEnded);
 }
 
 /** Returns one member's `weekdaySums`, indexed by weekday, from results of `calculateDailyHours`. */
@@ -21,8 +21,7 @@ export function calculateEfficiencyFigures({ days }, now) {
   const weekdaySums = WEEKDAYS.map(() => EMPTY_SUM);
   const countedDays = days.filter(day => isCountedDay(day, now));
   for (const day of countedDays) {
-    const weekday = getWeekday(day.date);
-    weekdaySums[weekday] = addSeconds(weekdaySums[weekday], day);
+    weekdaySums[day.weekday] = addSeconds(weekdaySums[day.weekday], day);
   }
   return { weekdaySums };
 }

@@ -1,8 +1,8 @@
 import { roundDecimal } from '@hourwell/domain/decimal';
 import { getPeriodFileName } from '@hourwell/domain/payroll/fileNames';
 import { getPeriod } from './periods.js';
-import { loadPeriodPage } from './preview.js';
-import { iteratePages, serializePayslip } from './storage.js';
+import { iteratePeriodBatches } from './preview.js';
+import { serializePayslip } from './storage.js';
 
 // Four decimals of an hour distinguish every second.
 const HOURS_SCALE = 4;
@@ -39,8 +39,8 @@ export async function exportPeriod(context, periodId) {
   const valueGetters = Object.values(VALUE_GETTER_BY_HEADER);
   const rows = [Object.keys(VALUE_GETTER_BY_HEADER)];
 
-  for await (const { items } of iteratePages(page => loadPeriodPage(context, period, { page }))) {
-    for (const payslip of items.map(serializePayslip)) {
+  for await (const batch of iteratePeriodBatches(context, period)) {
+    for (const payslip of batch.rows.map(serializePayslip)) {
       rows.push(valueGetters.map(getValue => getValue(payslip, context.org)));
     }
   }

@@ -3,15 +3,13 @@ import { getPeriodRange } from '@hourwell/domain/payroll/periods';
 import { listPayslipWarnings } from '@hourwell/domain/payroll/warnings';
 import { getInstantRange } from '@hourwell/domain/time';
 import { and, eq, gte, isNull, lt, lte, ne, or, sql } from 'drizzle-orm';
-import { selectPage } from '../../db/pagination.js';
-import { memberSortKey, selectMembers } from '../members/lookup.js';
 import { members } from '../members/tables.js';
 import { punches } from '../punches/tables.js';
-import { loadMemberHours } from '../timesheets/memberHours.js';
+import { loadHoursCalculator } from '../timesheets/memberHours.js';
 import { findOrCreateRows } from './storage.js';
 
 /** Selects those employed on a date of `period`. A punch counts too, in case `hireDate` is wrong. */
-function buildPayeeFilter({ db, org }, period) {
+export function buildDraftPayeeFilter({ db, org }, period) {
   const { start, end } = getInstantRange(getPeriodRange(period), org.timezone);
   const isEmployed = and(
     lte(members.hireDate, period.end),
@@ -44,26 +42,19 @@ function listRowWarnings({ org }, period, { member, days }, { statement }) {
   return warnings.map(warning => ({ ...warning, memberId: member.id, fullName: member.fullName }));
 }
 
-/**
- * Calculates a page of a draft period from current data. Returns what `selectFinalizedPage` does
- * for a finalized one, and the `warnings` that the calculation raised.
- */
-export async function calculateDraftPage(context, period, { memberFilter, page }) {
-  const { items: payees, nextCursor } = await selectPage(selectMembers(context), {
-    where: and(buildPayeeFilter(context, period), memberFilter),
-    sortKey: memberSortKey,
-    page,
-  });
-  const memberIds = payees.map(member => member.id);
-  const rows = await findOrCreateRows(context, period, memberIds);
-  const rowByMemberId = new Map(rows.map(row => [row.memberId, row]));
-  const payeeHours = await loadMemberHours(context, payees, getPeriodRange(period));
+/** Calculates the `rows` of `payees` from current data, and the `warnings` that this raises. */
+export async function calculateDraftRows(context, period, payees) {
+  const storedRows = await findOrCreateRows(context, period, payees);
+  const rowByMemberId = new Map(storedRows.map(row => [row.memberId, row]));
+  const calculateHours = await loadHoursCalculator(context, payees, getPeriodRange(period));
 
-  const items = payeeHours.map(hours =>
-    buildDraftRow(context, period, hours, rowByMemberId.get(hours.member.id)),
-  );
-  const warnings = payeeHours.flatMap((hours, index) =>
-    listRowWarnings(context, period, hours, items[index]),
-  );
-  return { items, nextCursor, warnings };
+  const rows = [];
+  const warnings = [];
+  for (const member of payees) {
+    const hours = calculateHours(member);
+    const row = buildDraftRow(context, period, hours, rowByMemberId.get(member.id));
+    rows.push(row);
+    warnings.push(...listRowWarnings(context, period, hours, row));
+  }
+  return { rows, warnings };
 }

@@ -5,10 +5,11 @@ import { runTransaction } from '../../db/transaction.js';
 import { ConflictError } from '../../errors.js';
 import { publishOrgChange } from '../../realtime/events.js';
 import { sendNotifications } from '../notifications/delivery.js';
+import { BATCH_MEMBER_COUNT } from '../timesheets/memberBatches.js';
 import { lockEditablePeriod, savePeriod } from './periods.js';
 import { previewPeriod } from './preview.js';
 import { markDifferencesReconciled } from './reconciliation.js';
-import { BATCH_PAYSLIP_COUNT, saveStatements } from './storage.js';
+import { saveStatements } from './storage.js';
 
 /** Locks the period and no member, so punches are recorded while it runs. */
 export function finalizePeriod(context, periodId, { acknowledgeWarnings }) {
@@ -18,7 +19,7 @@ export function finalizePeriod(context, periodId, { acknowledgeWarnings }) {
     const { rows, warnings, differences } = await previewPeriod(txContext, period);
     assertWarningsSettled(warnings, acknowledgeWarnings);
 
-    for (const batch of splitIntoBatches(rows, BATCH_PAYSLIP_COUNT)) {
+    for (const batch of splitIntoBatches(rows, BATCH_MEMBER_COUNT)) {
       await saveStatements(txContext, batch);
       await notifyPayees(txContext, period, batch);
     }

@@ -30,7 +30,7 @@ import {
 import { startTestServer } from '../../../testing/testServer.js';
 import { insertRows } from '../../db/insertion.js';
 import { members } from '../members/tables.js';
-import { BATCH_PAYSLIP_COUNT } from './storage.js';
+import { BATCH_MEMBER_COUNT } from '../timesheets/memberBatches.js';
 
 const server = await startTestServer();
 
@@ -102,7 +102,7 @@ describe('POST /payperiods/:id/finalize', () => {
 
   it('covers more members than one batch', async () => {
     const fixture = await createPayrollFixture(server);
-    const rows = Array.from({ length: BATCH_PAYSLIP_COUNT }, () => ({
+    const rows = Array.from({ length: BATCH_MEMBER_COUNT }, () => ({
       orgId: fixture.org.id,
       email: createEmail(),
       fullName: 'Bea Batch',

@@ -1,36 +1,55 @@
 import { sumPayslips } from '@hourwell/domain/payroll/payslip';
 import { sortWarnings } from '@hourwell/domain/payroll/warnings';
-import { calculateDraftPage } from './drafts.js';
+import { and } from 'drizzle-orm';
+import { iterateMemberBatches, selectMemberPage } from '../timesheets/memberBatches.js';
+import { buildDraftPayeeFilter, calculateDraftRows } from './drafts.js';
 import { buildDifferenceWarning, listEarlierDifferences } from './reconciliation.js';
 import { listRecordWarnings } from './recordWarnings.js';
-import { iteratePages, selectFinalizedPage, serializePayslip } from './storage.js';
+import { buildFinalizedPayeeFilter, listPayeeRows, serializePayslip } from './storage.js';
 
-/** Returns `{ items, nextCursor, warnings }` for a page of the rows of a period in either state. */
-export async function loadPeriodPage(context, period, options) {
-  return period.state === 'draft'
-    ? calculateDraftPage(context, period, options)
-    : { ...(await selectFinalizedPage(context, period, options)), warnings: [] };
+function buildPayeeFilter(context, period, memberFilter) {
+  const buildFilter = period.state === 'draft' ? buildDraftPayeeFilter : buildFinalizedPayeeFilter;
+  return and(buildFilter(context, period), memberFilter);
 }
 
-/** Returns `{ rows, totals, warnings }` for all pages of `loadPeriodPage`. */
-async function loadAllPages(context, period, memberFilter) {
+/** Returns the `{ rows, warnings }` of `payees`, for a period in either state. */
+async function loadPayeeRows(context, period, payees) {
+  return period.state === 'draft'
+    ? calculateDraftRows(context, period, payees)
+    : { rows: await listPayeeRows(context, period, payees), warnings: [] };
+}
+
+/** Returns a page of a period's rows. `memberFilter` is a condition on `members`. */
+export async function loadPeriodPage(context, period, { memberFilter, page }) {
+  const where = buildPayeeFilter(context, period, memberFilter);
+  const { items: payees, nextCursor } = await selectMemberPage(context, where, page);
+  const { rows } = await loadPayeeRows(context, period, payees);
+  return { items: rows, nextCursor };
+}
+
+/** Yields `{ rows, warnings }` for each batch of a period's payees. */
+export function iteratePeriodBatches(context, period, memberFilter) {
+  const where = buildPayeeFilter(context, period, memberFilter);
+  return iterateMemberBatches(context, { where }, payees => loadPayeeRows(context, period, payees));
+}
+
+async function loadAllRows(context, period, memberFilter) {
   const rows = [];
-  const pageTotals = [];
+  const batchTotals = [];
   const warnings = [];
-  const loadPage = page => loadPeriodPage(context, period, { memberFilter, page });
-  for await (const page of iteratePages(loadPage)) {
-    rows.push(...page.items);
-    pageTotals.push(sumPayslips(page.items.map(serializePayslip)));
-    warnings.push(...page.warnings);
+  for await (const batch of iteratePeriodBatches(context, period, memberFilter)) {
+    rows.push(...batch.rows);
+    batchTotals.push(sumPayslips(batch.rows.map(serializePayslip)));
+    warnings.push(...batch.warnings);
   }
-  return { rows, totals: sumPayslips(pageTotals), warnings };
+  return { rows, totals: sumPayslips(batchTotals), warnings };
 }
 
 async function previewDraft(context, period, memberFilter) {
   // Read before the hours: a punch that is reviewed in between then still counts as unreviewed.
   const recordWarnings = await listRecordWarnings(context, period, memberFilter);
   const differences = await listEarlierDifferences(context, period, memberFilter);
-  const { rows, totals, warnings: rowWarnings } = await loadAllPages(context, period, memberFilter);
+  const { rows, totals, warnings: rowWarnings } = await loadAllRows(context, period, memberFilter);
 
   const payslipIdByMemberId = new Map(rows.map(row => [row.memberId, row.id]));
   const warnings = [
@@ -48,5 +67,5 @@ async function previewDraft(context, period, memberFilter) {
 export function previewPeriod(context, period, memberFilter) {
   return period.state === 'draft'
     ? previewDraft(context, period, memberFilter)
-    : loadAllPages(context, period, memberFilter);
+    : loadAllRows(context, period, memberFilter);
 }

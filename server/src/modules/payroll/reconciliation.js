@@ -8,8 +8,9 @@ import { matchAny } from '../../db/filters.js';
 import { leaveEvents, leaveRequests } from '../leaveRequests/tables.js';
 import { members } from '../members/tables.js';
 import { punchRevisions, punches } from '../punches/tables.js';
-import { loadMemberHours } from '../timesheets/memberHours.js';
-import { iteratePages, selectFinalizedPage } from './storage.js';
+import { iterateMemberBatches } from '../timesheets/memberBatches.js';
+import { loadHoursCalculator } from '../timesheets/memberHours.js';
+import { buildFinalizedPayeeFilter, listPayeeRows } from './storage.js';
 import { payPeriods, payslips } from './tables.js';
 
 function listEarlierPeriods({ db, org }, period) {
@@ -59,11 +60,15 @@ async function recalculateRows(context, period, rows) {
 
   const org = { ...context.org, overtimeWeeklyHours: rows[0].statement.overtimeWeeklyHours };
   const payees = rows.map(row => ({ id: row.memberId }));
-  const payeeHours = await loadMemberHours({ ...context, org }, payees, getPeriodRange(period));
+  const calculateHours = await loadHoursCalculator(
+    { ...context, org },
+    payees,
+    getPeriodRange(period),
+  );
 
   return rows.map((row, index) => {
     const { statement, reconciledTime } = row;
-    const paidTime = calculatePaidTime(payeeHours[index].days, statement);
+    const paidTime = calculatePaidTime(calculateHours(payees[index]).days, statement);
     const previousTime = reconciledTime ?? statement;
     const grossDifference = calculateGrossDifference(statement, previousTime, paidTime);
     return { row, paidTime, grossDifference };
@@ -71,11 +76,15 @@ async function recalculateRows(context, period, rows) {
 }
 
 async function listPeriodDifferences(context, period, memberFilter) {
+  const where = and(buildFinalizedPayeeFilter(context, period), memberFilter);
+  const batches = iterateMemberBatches(context, { where }, async payees => {
+    const rows = await listPayeeRows(context, period, payees);
+    const hourlyRows = rows.filter(row => row.statement.payType === 'hourly');
+    return recalculateRows(context, period, hourlyRows);
+  });
+
   const differences = [];
-  const loadPage = page => selectFinalizedPage(context, period, { memberFilter, page });
-  for await (const { items } of iteratePages(loadPage)) {
-    const hourlyRows = items.filter(row => row.statement.payType === 'hourly');
-    const results = await recalculateRows(context, period, hourlyRows);
+  for await (const results of batches) {
     differences.push(...results.filter(result => result.grossDifference !== 0));
   }
   return differences;

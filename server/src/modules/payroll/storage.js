@@ -1,6 +1,5 @@
 import { and, eq, getTableColumns, isNotNull, sql } from 'drizzle-orm';
 import { matchAny } from '../../db/filters.js';
-import { selectPage } from '../../db/pagination.js';
 import { runTransaction } from '../../db/transaction.js';
 import { requireRecord } from '../../errors.js';
 import { memberSortKey } from '../members/lookup.js';
@@ -8,20 +7,7 @@ import { members } from '../members/tables.js';
 import { lockPeriod } from './periods.js';
 import { payPeriods, payslips } from './tables.js';
 
-/** Keeps the event loop responsive while a whole period is processed. */
-export const BATCH_PAYSLIP_COUNT = 100;
-
 export const finalizedPayslipFilter = isNotNull(payslips.statement);
-
-/** Yields every page that `loadPage({ limit, cursor })` returns. */
-export async function* iteratePages(loadPage) {
-  let cursor;
-  do {
-    const page = await loadPage({ limit: BATCH_PAYSLIP_COUNT, cursor });
-    yield page;
-    cursor = page.nextCursor;
-  } while (cursor);
-}
 
 export function selectPayslipRows({ db }) {
   const { start, end, state } = payPeriods;
@@ -46,7 +32,8 @@ export async function getPayslipRow(context, payslipId) {
   return requireRecord(row, 'Payslip', payslipId);
 }
 
-function listMemberRows(context, period, memberIds) {
+export function listPayeeRows(context, period, payees) {
+  const memberIds = payees.map(member => member.id);
   return selectPayslipRows(context)
     .where(
       and(
@@ -58,28 +45,20 @@ function listMemberRows(context, period, memberIds) {
     .orderBy(...Object.values(memberSortKey));
 }
 
-/** Returns a page of a finalized period's rows. `memberFilter` is a condition on `members`. */
-export async function selectFinalizedPage(context, period, { memberFilter, page }) {
-  const { db, org } = context;
+/** Selects the members who have a payslip in the finalized `period`. */
+export function buildFinalizedPayeeFilter({ db, org }, period) {
   // With a join instead, PostgreSQL sorts the whole period for each page.
   const hasPayslip = db
     .select({ isFinalized: finalizedPayslipFilter })
     .from(payslips)
     .where(and(eq(payslips.memberId, members.id), eq(payslips.periodId, period.id)));
-
-  const { items, nextCursor } = await selectPage(db.select(memberSortKey).from(members), {
-    where: and(eq(members.orgId, org.id), hasPayslip, memberFilter),
-    sortKey: memberSortKey,
-    page,
-  });
-  const memberIds = items.map(member => member.id);
-  return { items: await listMemberRows(context, period, memberIds), nextCursor };
+  return and(eq(members.orgId, org.id), hasPayslip);
 }
 
 /** A draft payslip gets its row, and so its stable id, when it is first calculated. */
-export async function findOrCreateRows(context, period, memberIds) {
-  const rows = await listMemberRows(context, period, memberIds);
-  if (rows.length === memberIds.length) {
+export async function findOrCreateRows(context, period, payees) {
+  const rows = await listPayeeRows(context, period, payees);
+  if (rows.length === payees.length) {
     return rows;
   }
 
@@ -87,9 +66,9 @@ export async function findOrCreateRows(context, period, memberIds) {
     await lockPeriod(txContext, period.id);
     await txContext.db
       .insert(payslips)
-      .values(memberIds.map(memberId => ({ orgId: period.orgId, periodId: period.id, memberId })))
+      .values(payees.map(({ id }) => ({ orgId: period.orgId, periodId: period.id, memberId: id })))
       .onConflictDoNothing();
-    return listMemberRows(txContext, period, memberIds);
+    return listPayeeRows(txContext, period, payees);
   });
 }
 

@@ -1,44 +1,45 @@
 import { createCalendar } from '@hourwell/domain/hours/calendar';
 import { calculateDailyHours } from '@hourwell/domain/hours/dailyHours';
 import { calculateProjection } from '@hourwell/domain/hours/projection';
-import { selectPage } from '../../db/pagination.js';
-import { memberSortKey, selectMembers } from '../members/lookup.js';
 import { loadHoursRecords } from './hoursRecords.js';
-
-// Keeps the event loop responsive while a whole organization is calculated.
-const BATCH_MEMBER_COUNT = 200;
+import { iterateMemberBatches } from './memberBatches.js';
+import { rowReader, timeReader } from './recordReaders.js';
 
 /**
- * Returns `{ member, days, getProjection }` for each of `members`, where `days` holds the result of
- * `calculateDailyHours` for each date of the inclusive `range`. Checks no permission.
+ * Returns a function from one of `members` to `{ member, days, getProjection }`, where `days` holds
+ * the result of `calculateDailyHours` for each date of the inclusive `range`. Checks no permission.
  */
-export async function loadMemberHours(context, members, range) {
+export async function loadHoursCalculator(context, members, range, reader = timeReader) {
   const { clock, org } = context;
   const memberIds = members.map(member => member.id);
-  const getRecords = await loadHoursRecords(context, memberIds, range);
+  const getRecords = await loadHoursRecords(context, memberIds, range, reader);
   const settings = {
     calendar: createCalendar(range, org),
     overtimeWeeklyHours: org.overtimeWeeklyHours,
     now: clock.now(),
   };
 
-  return members.map(member => ({
+  return member => ({
     member,
     days: calculateDailyHours(getRecords(member.id), settings),
     getProjection: () => calculateProjection(getRecords(member.id), settings),
-  }));
+  });
 }
 
-/**
- * Yields the result of `loadMemberHours` for each member who matches the condition `where`, in name
- * order, starting after `cursor`. Members are loaded in batches.
- */
+/** Returns the hours of each of `members`, with every column of their punches and shifts. */
+export async function loadMemberHours(context, members, range) {
+  return members.map(await loadHoursCalculator(context, members, range, rowReader));
+}
+
+/** Yields the hours of each member who matches the condition `where`, in name order after `cursor`. */
 export async function* iterateMemberHours(context, { where, range, cursor }) {
-  let nextCursor = cursor;
-  do {
-    const page = { limit: BATCH_MEMBER_COUNT, cursor: nextCursor };
-    const batch = await selectPage(selectMembers(context), { where, sortKey: memberSortKey, page });
-    yield* await loadMemberHours(context, batch.items, range);
-    nextCursor = batch.nextCursor;
-  } while (nextCursor);
+  const batches = iterateMemberBatches(context, { where, cursor }, async members => ({
+    members,
+    calculateHours: await loadHoursCalculator(context, members, range),
+  }));
+  for await (const { members, calculateHours } of batches) {
+    for (const member of members) {
+      yield calculateHours(member);
+    }
+  }
 }

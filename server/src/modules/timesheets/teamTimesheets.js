@@ -3,11 +3,10 @@ import { convertToHours, sumDailyHours } from '@hourwell/domain/hours/dailyHours
 import { getWeekRange, listDates } from '@hourwell/domain/time';
 import { and } from 'drizzle-orm';
 import { matchAny } from '../../db/filters.js';
-import { selectPage } from '../../db/pagination.js';
-import { memberSortKey, selectMembers } from '../members/lookup.js';
 import { members } from '../members/tables.js';
 import { getToday } from '../orgs/calendar.js';
-import { iterateMemberHours, loadMemberHours } from './memberHours.js';
+import { selectMemberPage } from './memberBatches.js';
+import { iterateMemberHours, loadHoursCalculator } from './memberHours.js';
 import { buildStaffFilter } from './staffFilter.js';
 
 function getQueryWeek(context, { date }) {
@@ -48,13 +47,9 @@ export async function listTeamTimesheets(context, query) {
     ? await buildOvertimeFilter(context, staffFilter, week, query)
     : staffFilter;
 
-  const { items, nextCursor } = await selectPage(selectMembers(context), {
-    where,
-    sortKey: memberSortKey,
-    page: query,
-  });
-  const pageHours = await loadMemberHours(context, items, week);
-  return { ...week, items: pageHours.map(summarizeWeek), nextCursor };
+  const { items, nextCursor } = await selectMemberPage(context, where, query);
+  const calculateHours = await loadHoursCalculator(context, items, week);
+  return { ...week, items: items.map(calculateHours).map(summarizeWeek), nextCursor };
 }
 
 const TOTAL_HEADER_BY_FIELD = {
