@@ -7,5 +7,6 @@ export function matchAny(column, values) {
 
 /** Matches a column that contains `text`, ignoring case and accents. */
 export function matchSubstring(column, text) {
-  return sql`strpos(lower(unaccent(${column})), lower(unaccent(${text}))) > 0`;
+  // The subquery converts `text` once instead of for each row.
+  return sql`strpos(lower(unaccent(${column})), (select lower(unaccent(${text})))) > 0`;
 }

@@ -1,7 +1,7 @@
 import { createDatabase } from './connection.js';
 import { isConnectionError } from './queryErrors.js';
 
-// A Drizzle instance caches column names, so each connection keeps its own.
+// Column names and prepared queries belong to a Drizzle instance, so each connection keeps its own.
 const databaseByClient = new WeakMap();
 
 /** Given a pool, Drizzle never releases a connection whose BEGIN failed, and reuses a stalled one. */
@@ -10,9 +10,11 @@ async function runOnPooledConnection(pool, callback) {
   if (!databaseByClient.has(client)) {
     databaseByClient.set(client, createDatabase(client));
   }
+  const db = databaseByClient.get(client);
 
   try {
-    const result = await databaseByClient.get(client).transaction(callback);
+    // `db` has only this connection, so its queries are part of the transaction.
+    const result = await db.transaction(() => callback(db));
     client.release();
     return result;
   } catch (error) {

@@ -2,9 +2,10 @@ import { calculateMinutesLate } from '@hourwell/domain/attendance/lateness';
 import { ATTENDANCE_STATUSES } from '@hourwell/domain/attendance/schemas';
 import { groupBy } from '@hourwell/domain/collections';
 import { getAttendedTimes } from '@hourwell/domain/punches/flags';
-import { and, count, eq, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import { matchAny } from '../../db/filters.js';
 import { selectPage } from '../../db/pagination.js';
+import { definePreparedQuery } from '../../db/preparedQuery.js';
 import { listLeaveDates } from '../leaveRequests/lookup.js';
 import { members } from '../members/tables.js';
 import { getToday } from '../orgs/calendar.js';
@@ -36,59 +37,57 @@ async function findSmallGroupIds({ db }, where) {
   return rows.length > SMALL_GROUP_SIZE ? undefined : rows.map(row => row.id);
 }
 
-async function countByStatus({ db }, status, where) {
-  const rows = await db
-    .select({ status, memberCount: count() })
+function selectStatusGroups(context, day, where) {
+  return context.db
+    .select({ status: buildStatusExpression(context, day), ids: sql`json_agg(${members.id})` })
     .from(members)
     .where(where)
     .groupBy(sql`1`);
-  const countByName = new Map(rows.map(row => [row.status, row.memberCount]));
-  return Object.fromEntries(ATTENDANCE_STATUSES.map(name => [name, countByName.get(name) ?? 0]));
 }
 
-async function listDayPunches(context, day) {
+const queryStatusGroups = definePreparedQuery('board_statuses', (context, day) =>
+  selectStatusGroups(context, day, matchAny(members.id, day.memberIds)),
+);
+
+const queryDayPunches = definePreparedQuery('board_punches', (context, day) => {
   const { db } = context;
   const openIds = db
     .select({ id: punches.id })
     .from(punches)
     .where(buildOpenPunchFilter(context, day));
   const closedIds = selectClosedPunches(context, day, 'id');
-  const rows = await db
+  return db
     .select()
     .from(punches)
     .where(sql`${punches.id} = any(array(${openIds} union all ${closedIds}))`)
     .orderBy(attendedInAt, punches.id);
-  return rows.map(punch => serializePunch(context, punch));
-}
+});
 
-/** Returns a function from one of `day.memberIds` to their status, punches, shifts and leave. */
+const queryDayShifts = definePreparedQuery('board_shifts', (context, day) =>
+  context.db.select().from(shifts).where(buildBoardShiftFilter(context, day)).orderBy(shifts.start),
+);
+
+/** Returns a function from one of `day.memberIds` to their punches, shifts and leave. */
 async function loadDayRecords(context, day) {
-  const { db } = context;
   const { date, memberIds } = day;
   const rowLists = await Promise.all([
-    db
-      .select({ memberId: members.id, status: buildStatusExpression(context, day) })
-      .from(members)
-      .where(matchAny(members.id, memberIds)),
-    listDayPunches(context, day),
-    db.select().from(shifts).where(buildBoardShiftFilter(context, day)).orderBy(shifts.start),
+    queryDayPunches(context, day),
+    queryDayShifts(context, day),
     listLeaveDates(context, { memberIds, from: date, to: date }),
   ]);
 
-  const [statusesByMember, punchesByMember, shiftsByMember, leaveByMember] = rowLists.map(rows =>
+  const [punchesByMember, shiftsByMember, leaveByMember] = rowLists.map(rows =>
     groupBy(rows, row => row.memberId),
   );
   return memberId => ({
-    status: statusesByMember.get(memberId)[0].status,
-    punches: punchesByMember.get(memberId) ?? [],
+    punches: (punchesByMember.get(memberId) ?? []).map(punch => serializePunch(context, punch)),
     shifts: shiftsByMember.get(memberId) ?? [],
     leave: leaveByMember.get(memberId) ?? [],
   });
 }
 
 function buildBoardItem(row, records, now) {
-  const arrivedAt =
-    records.status === 'late' ? now : records.punches.map(getAttendedTimes)[0]?.inAt;
+  const arrivedAt = row.status === 'late' ? now : records.punches.map(getAttendedTimes)[0]?.inAt;
   return {
     ...row,
     ...records,
@@ -102,24 +101,32 @@ export async function getAttendanceBoard(context, query) {
   const day = getBoardDay(context, query.date ?? getToday(context));
   const staffFilter = await buildStaffFilter(context, query, day.date);
   const groupIds = await findSmallGroupIds(context, staffFilter);
-  const groupFilter = groupIds ? matchAny(members.id, groupIds) : staffFilter;
-  const status = buildStatusExpression(context, { ...day, memberIds: groupIds });
+  const statusGroups = groupIds
+    ? await queryStatusGroups(context, { ...day, memberIds: groupIds })
+    : await selectStatusGroups(context, day, staffFilter);
+  const listIds = status => statusGroups.find(group => group.status === status)?.ids ?? [];
+  const statusById = new Map(
+    statusGroups.flatMap(({ status, ids }) => ids.map(id => [id, status])),
+  );
 
-  const [counts, { items, nextCursor }] = await Promise.all([
-    countByStatus(context, status, groupFilter),
-    selectPage(context.db.select(sortKey).from(members), {
-      where: and(groupFilter, query.status && eq(status, query.status)),
-      sortKey,
-      page: query,
-    }),
-  ]);
+  const listedIds = query.status ? listIds(query.status) : groupIds;
+  const { items, nextCursor } = await selectPage(context.db.select(sortKey).from(members), {
+    where: listedIds ? matchAny(members.id, listedIds) : staffFilter,
+    sortKey,
+    page: query,
+  });
 
   const pageIds = items.map(row => row.memberId);
   const getRecords = await loadDayRecords(context, { ...day, memberIds: pageIds });
+  // A member who was added after the statuses were read has no records yet.
+  const rows = items.map(row => ({
+    ...row,
+    status: statusById.get(row.memberId) ?? 'unscheduled',
+  }));
   return {
     date: day.date,
-    counts,
-    items: items.map(row => buildBoardItem(row, getRecords(row.memberId), day.now)),
+    counts: Object.fromEntries(ATTENDANCE_STATUSES.map(name => [name, listIds(name).length])),
+    items: rows.map(row => buildBoardItem(row, getRecords(row.memberId), day.now)),
     nextCursor,
   };
 }

@@ -8,6 +8,7 @@ import { matchAny } from '../../db/filters.js';
 import { leaveDates, leaveRequests } from '../leaveRequests/tables.js';
 import { members } from '../members/tables.js';
 import { attendedInAt, attendedOutAt } from '../punches/attendedTimes.js';
+import { openPunchFilter } from '../punches/lookup.js';
 import { punches } from '../punches/tables.js';
 import { shifts } from '../shifts/tables.js';
 
@@ -16,13 +17,19 @@ const matchInterval = (column, start, end) => and(gte(column, start), lt(column,
 /** Returns the `day` that the other functions take. Adding `memberIds` limits them to those members. */
 export function getBoardDay({ clock, org }, date) {
   const { start, end } = getInstantRange({ from: date, to: date }, org.timezone);
+  const previousStart = new Date(start.getTime() - DAY_MS);
+  const now = clock.now();
+  const isToday = start <= now && now < end;
   return {
     date,
     start,
     end,
-    previousStart: new Date(start.getTime() - DAY_MS),
+    previousStart,
     nextEnd: new Date(end.getTime() + DAY_MS),
-    now: clock.now(),
+    now,
+    hasBegun: start <= now,
+    earliestShiftStart: isToday ? previousStart : start,
+    lateShiftStart: new Date(now - LATE_THRESHOLD_MS),
   };
 }
 
@@ -41,23 +48,20 @@ function buildPublishedFilter(context, day, earliestStart) {
 
 /** Selects the shifts that start on the date and, for today, last night's until they end. */
 export function buildBoardShiftFilter(context, day) {
-  const { start, end, previousStart, now } = day;
-  const isToday = start <= now && now < end;
   return and(
-    buildPublishedFilter(context, day, isToday ? previousStart : start),
-    or(gte(shifts.start, start), gt(shifts.end, now)),
+    buildPublishedFilter(context, day, day.earliestShiftStart),
+    or(gte(shifts.start, day.start), gt(shifts.end, day.now)),
   );
 }
 
 /** An open punch applies to every date from its start until today. */
 export function buildOpenPunchFilter(context, day) {
-  return day.start <= day.now
-    ? and(
-        buildOwnerFilter(context, day, punches),
-        eq(punches.status, 'open'),
-        lt(attendedInAt, day.end),
-      )
-    : sql`false`;
+  return and(
+    sql`${day.hasBegun}`,
+    buildOwnerFilter(context, day, punches),
+    openPunchFilter,
+    lt(attendedInAt, day.end),
+  );
 }
 
 /** Selects each member's span of shifts on the board, and the end of their shift from last night. */
@@ -100,7 +104,7 @@ function selectNearbyPunches(context, day) {
   // Each branch uses an index, which a condition on `attendedInAt` could not.
   return unionAll(
     selectByStart(punches.inAt, sql`${punches.inFlag} is distinct from 'late_sync'`),
-    selectByStart(punches.deviceInAt, eq(punches.inFlag, 'late_sync')),
+    selectByStart(punches.deviceInAt, sql`${punches.inFlag} = 'late_sync'`),
   );
 }
 
@@ -165,7 +169,7 @@ export function buildStatusExpression(context, day) {
     when ${hasClosedPunch} then 'punched_out'
     when ${hasLeave} then 'on_leave'
     when ${hasShift(lte(shifts.end, day.now))} then 'absent'
-    when ${hasShift(lt(shifts.start, new Date(day.now - LATE_THRESHOLD_MS)))} then 'late'
+    when ${hasShift(lt(shifts.start, day.lateShiftStart))} then 'late'
     when ${hasShift()} then 'scheduled'
     else 'unscheduled'
   end`;

@@ -1,6 +1,7 @@
 import { createHash, randomBytes } from 'node:crypto';
 import { DAY_MS, HOUR_MS } from '@hourwell/domain/time';
 import { eq } from 'drizzle-orm';
+import { definePreparedQuery } from '../../db/preparedQuery.js';
 import { UnauthorizedError } from '../../errors.js';
 import { disconnectSessions } from '../../realtime/events.js';
 import { memberFields } from '../members/lookup.js';
@@ -35,8 +36,8 @@ export async function createSession(context, email) {
   return { token, session: { id, userId: user.id, email } };
 }
 
-async function findIdentity({ db }, token) {
-  const [identity] = await db
+const queryIdentity = definePreparedQuery('identity', ({ db }, { tokenHash }) =>
+  db
     .select({
       session: {
         id: sessions.id,
@@ -52,7 +53,11 @@ async function findIdentity({ db }, token) {
     .leftJoin(members, eq(members.id, sessions.memberId))
     .leftJoin(teams, eq(teams.id, members.teamId))
     .leftJoin(orgs, eq(orgs.id, members.orgId))
-    .where(eq(sessions.tokenHash, hashToken(token)));
+    .where(eq(sessions.tokenHash, tokenHash)),
+);
+
+async function findIdentity(context, token) {
+  const [identity] = await queryIdentity(context, { tokenHash: hashToken(token) });
   return identity;
 }
 

@@ -1,5 +1,6 @@
 import { and, eq, gte, lte } from 'drizzle-orm';
 import { selectPage } from '../../db/pagination.js';
+import { definePreparedQuery } from '../../db/preparedQuery.js';
 import { holidays } from './tables.js';
 
 function matchRange({ org }, { from, to }) {
@@ -10,12 +11,12 @@ function matchRange({ org }, { from, to }) {
   );
 }
 
-export function listHolidaysInRange(context, range) {
-  return context.db
-    .select()
-    .from(holidays)
-    .where(matchRange(context, range))
-    .orderBy(holidays.date);
+const queryHolidays = definePreparedQuery('holidays', (context, range) =>
+  context.db.select().from(holidays).where(matchRange(context, range)).orderBy(holidays.date),
+);
+
+export function listHolidaysInRange(context, { from, to }) {
+  return queryHolidays(context, { from, to });
 }
 
 export function listHolidays(context, query) {

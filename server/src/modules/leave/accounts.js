@@ -2,8 +2,9 @@
 // package's `leave/accrual.js`.
 import { groupBy } from '@hourwell/domain/collections';
 import { and, eq, gte, sql } from 'drizzle-orm';
+import { definePreparedQuery } from '../../db/preparedQuery.js';
 import { members } from '../members/tables.js';
-import { getAccountKey, listLedgerTotals, matchAccounts } from './entries.js';
+import { getAccountIds, getAccountKey, listLedgerTotals, matchAccounts } from './entries.js';
 import { bookedDates, leaveAccounts, leaveTypes } from './tables.js';
 
 /** The terms that apply to a member. An archived type accrues nothing. */
@@ -43,15 +44,22 @@ export function selectAccountRows({ db, org }, fields = accountFields) {
     );
 }
 
+const queryBookedDates = definePreparedQuery(
+  'booked_dates',
+  (context, { fromDate, ...accountIds }) => {
+    const { memberId, leaveTypeId, date, days } = bookedDates;
+    return context.db
+      .select({ memberId, leaveTypeId, date, days })
+      .from(bookedDates)
+      .where(and(matchAccounts(context, bookedDates, accountIds), gte(date, fromDate)));
+  },
+);
+
 async function getBookedDatesByKey(context, accountRows) {
   const [fromDate] = accountRows
     .map(row => (row.settledMonth ? `${row.settledMonth}-01` : row.startDate))
     .sort();
-  const { memberId, leaveTypeId, date, days } = bookedDates;
-  const rows = await context.db
-    .select({ memberId, leaveTypeId, date, days })
-    .from(bookedDates)
-    .where(and(matchAccounts(context, bookedDates, accountRows), gte(date, fromDate)));
+  const rows = await queryBookedDates(context, { ...getAccountIds(accountRows), fromDate });
   return groupBy(rows, getAccountKey);
 }
 

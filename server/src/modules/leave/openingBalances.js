@@ -2,14 +2,20 @@
 import { groupBy } from '@hourwell/domain/collections';
 import { calculateBalance, roundDays } from '@hourwell/domain/leave/balance';
 import { listOpeningEntries } from '@hourwell/domain/leave/opening';
-import { and, eq, gt, lte } from 'drizzle-orm';
+import { and, eq, gt } from 'drizzle-orm';
 import { insertRows } from '../../db/insertion.js';
 import { runTransaction } from '../../db/transaction.js';
 import { createInvalidInputError } from '../../errors.js';
 import { publishOrgChange } from '../../realtime/events.js';
 import { assertPermission } from '../members/access.js';
 import { getToday } from '../orgs/calendar.js';
-import { buildEntryRow, getAccountKey, listLedgerTotals, matchAccounts } from './entries.js';
+import {
+  buildEntryRow,
+  getAccountIds,
+  getAccountKey,
+  listLedgerTotals,
+  matchAccounts,
+} from './entries.js';
 import { settleAccruals, splitMemberIds } from './settlement.js';
 import { ledgerEntries } from './tables.js';
 import { lockLeaveType } from './types.js';
@@ -69,7 +75,7 @@ async function getEntriesByKey(context, rows, { filter, order }) {
   const entries = await context.db
     .select()
     .from(ledgerEntries)
-    .where(and(matchAccounts(context, ledgerEntries, rows), filter))
+    .where(and(matchAccounts(context, ledgerEntries, getAccountIds(rows)), filter))
     .orderBy(...order);
   return groupBy(entries, getAccountKey);
 }
@@ -79,7 +85,7 @@ async function planBatch(context, rows, effectiveDate) {
     context,
     rows.map(row => row.memberId),
   );
-  const totals = await listLedgerTotals(context, rows, lte(ledgerEntries.date, effectiveDate));
+  const totals = await listLedgerTotals(context, rows, effectiveDate);
   const openingsByKey = await getEntriesByKey(context, rows, {
     filter: eq(ledgerEntries.kind, 'opening'),
     order: [ledgerEntries.id],
@@ -95,7 +101,7 @@ async function planBatch(context, rows, effectiveDate) {
 }
 
 async function postBatch(context, rows, effectiveDate) {
-  const totals = await listLedgerTotals(context, rows, lte(ledgerEntries.date, effectiveDate));
+  const totals = await listLedgerTotals(context, rows, effectiveDate);
   const laterEntriesByKey = await getEntriesByKey(context, rows, {
     filter: gt(ledgerEntries.date, effectiveDate),
     order: [ledgerEntries.date, ledgerEntries.id],

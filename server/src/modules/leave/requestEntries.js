@@ -1,11 +1,22 @@
 import { groupBy } from '@hourwell/domain/collections';
 import { listRequestEntries } from '@hourwell/domain/leave/requestEntries';
 import { insertRows } from '../../db/insertion.js';
+import { definePreparedQuery } from '../../db/preparedQuery.js';
 import { attachChargedDates, buildRequestFilter } from '../leaveRequests/storage.js';
 import { getToday } from '../orgs/calendar.js';
-import { buildEntryRow, getAccountKey, matchAccounts } from './entries.js';
+import { buildEntryRow, getAccountIds, getAccountKey, matchAccounts } from './entries.js';
 import { settleAccruals } from './settlement.js';
 import { bookedDates, ledgerEntries } from './tables.js';
+
+const queryLedgers = definePreparedQuery('ledgers', (context, accountIds) => {
+  const { memberId, leaveTypeId, leaveRequestId, kind, date } = ledgerEntries;
+  const { accruedDays, usedDays, pendingDays } = ledgerEntries;
+  const changeFields = { accruedDays, usedDays, pendingDays };
+  return context.db
+    .select({ memberId, leaveTypeId, leaveRequestId, kind, date, ...changeFields })
+    .from(ledgerEntries)
+    .where(matchAccounts(context, ledgerEntries, accountIds));
+});
 
 /**
  * Appends the entries of `kind` that make the ledgers agree with each request's `state` and `days`.
@@ -16,7 +27,7 @@ export async function postRequestEntries(context, requests, kind) {
   await settleAccruals(context, memberIds);
 
   const date = getToday(context);
-  const ledgerByKey = await getLedgerByKey(context, requests);
+  const ledgerByKey = groupBy(await queryLedgers(context, getAccountIds(requests)), getAccountKey);
   const rows = [...groupBy(requests, getAccountKey)].flatMap(([key, accountRequests]) =>
     listRequestEntries(ledgerByKey.get(key) ?? [], accountRequests, { kind, date }).map(entry =>
       buildEntryRow(context, accountRequests[0], entry),
@@ -24,17 +35,6 @@ export async function postRequestEntries(context, requests, kind) {
   );
   await insertRows(context, ledgerEntries, rows);
   await replaceBookedDates(context, requests);
-}
-
-async function getLedgerByKey(context, accounts) {
-  const { memberId, leaveTypeId, leaveRequestId, kind, date } = ledgerEntries;
-  const { accruedDays, usedDays, pendingDays } = ledgerEntries;
-  const changeFields = { accruedDays, usedDays, pendingDays };
-  const entries = await context.db
-    .select({ memberId, leaveTypeId, leaveRequestId, kind, date, ...changeFields })
-    .from(ledgerEntries)
-    .where(matchAccounts(context, ledgerEntries, accounts));
-  return groupBy(entries, getAccountKey);
 }
 
 async function replaceBookedDates(context, requests) {

@@ -1,6 +1,7 @@
 import { STARTER_LEAVE_TYPES } from '@hourwell/domain/leave/starterTypes';
 import { getMonthRange } from '@hourwell/domain/time';
 import { and, eq, isNull } from 'drizzle-orm';
+import { definePreparedQuery } from '../../db/preparedQuery.js';
 import { runTransaction } from '../../db/transaction.js';
 import { ConflictError, requireRecord } from '../../errors.js';
 import { publishOrgChange } from '../../realtime/events.js';
@@ -23,19 +24,21 @@ export function listLeaveTypes({ db, org }, { includeArchived = false } = {}) {
     .orderBy(leaveTypes.id);
 }
 
-function selectLeaveType(context, leaveTypeId) {
+function selectLeaveType(context, { leaveTypeId }) {
   return context.db.select().from(leaveTypes).where(matchLeaveType(context, leaveTypeId));
 }
 
+const queryLeaveType = definePreparedQuery('leave_type', selectLeaveType);
+
 /** Returns an archived type too. */
 export async function getLeaveType(context, leaveTypeId) {
-  const [leaveType] = await selectLeaveType(context, leaveTypeId);
+  const [leaveType] = await queryLeaveType(context, { leaveTypeId });
   return requireRecord(leaveType, 'Leave type', leaveTypeId);
 }
 
 /** `strength` 'key share' only prevents deletion. Take it before writing a row of the type. */
 export async function lockLeaveType(context, leaveTypeId, strength) {
-  const [leaveType] = await selectLeaveType(context, leaveTypeId).for(strength);
+  const [leaveType] = await selectLeaveType(context, { leaveTypeId }).for(strength);
   return requireRecord(leaveType, 'Leave type', leaveTypeId);
 }
 

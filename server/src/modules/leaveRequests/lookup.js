@@ -1,6 +1,7 @@
-import { and, between, count, eq, getTableColumns, gte, inArray, not, or } from 'drizzle-orm';
+import { and, between, count, eq, getTableColumns, gte, not, or } from 'drizzle-orm';
 import { matchAny } from '../../db/filters.js';
 import { selectPage } from '../../db/pagination.js';
+import { definePreparedQuery } from '../../db/preparedQuery.js';
 import { leaveTypes } from '../leave/tables.js';
 import { buildListFilter } from '../members/access.js';
 import { members } from '../members/tables.js';
@@ -68,30 +69,36 @@ export async function countLeaveViews(context, query) {
   return countByView;
 }
 
+const queryLeaveDates = definePreparedQuery(
+  'leave_dates',
+  ({ db, org }, { memberIds, from, to, states }) =>
+    db
+      .select({
+        memberId: leaveDates.memberId,
+        date: leaveDates.date,
+        days: leaveDates.days,
+        leaveRequestId: leaveDates.leaveRequestId,
+        state: leaveRequests.state,
+        halfDayPart: leaveRequests.halfDayPart,
+        leaveTypeId: leaveTypes.id,
+        leaveTypeName: leaveTypes.name,
+        paid: leaveTypes.paid,
+      })
+      .from(leaveDates)
+      .innerJoin(leaveRequests, eq(leaveRequests.id, leaveDates.leaveRequestId))
+      .innerJoin(leaveTypes, eq(leaveTypes.id, leaveRequests.leaveTypeId))
+      .where(
+        and(
+          eq(leaveDates.orgId, org.id),
+          matchAny(leaveDates.memberId, memberIds),
+          between(leaveDates.date, from, to),
+          matchAny(leaveRequests.state, states),
+        ),
+      )
+      .orderBy(leaveDates.date),
+);
+
 /** Returns the charged dates of `memberIds` within an inclusive range. Checks no permission. */
-export function listLeaveDates({ db, org }, { memberIds, from, to, states = ['approved'] }) {
-  return db
-    .select({
-      memberId: leaveDates.memberId,
-      date: leaveDates.date,
-      days: leaveDates.days,
-      leaveRequestId: leaveDates.leaveRequestId,
-      state: leaveRequests.state,
-      halfDayPart: leaveRequests.halfDayPart,
-      leaveTypeId: leaveTypes.id,
-      leaveTypeName: leaveTypes.name,
-      paid: leaveTypes.paid,
-    })
-    .from(leaveDates)
-    .innerJoin(leaveRequests, eq(leaveRequests.id, leaveDates.leaveRequestId))
-    .innerJoin(leaveTypes, eq(leaveTypes.id, leaveRequests.leaveTypeId))
-    .where(
-      and(
-        eq(leaveDates.orgId, org.id),
-        matchAny(leaveDates.memberId, memberIds),
-        between(leaveDates.date, from, to),
-        inArray(leaveRequests.state, states),
-      ),
-    )
-    .orderBy(leaveDates.date);
+export function listLeaveDates(context, { memberIds, from, to, states = ['approved'] }) {
+  return queryLeaveDates(context, { memberIds, from, to, states });
 }

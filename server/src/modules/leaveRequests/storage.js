@@ -3,6 +3,7 @@ import { ACTIVE_STATES } from '@hourwell/domain/leaveRequests/rules';
 import { and, eq, gte, inArray, lte, sql } from 'drizzle-orm';
 import { matchAny } from '../../db/filters.js';
 import { insertRows } from '../../db/insertion.js';
+import { definePreparedQuery } from '../../db/preparedQuery.js';
 import { listHolidaysInRange } from '../holidays/lookup.js';
 import { leaveDates, leaveRequests, leaveWorkPatterns } from './tables.js';
 
@@ -29,13 +30,22 @@ export function buildRequestFilter({ org }, table, requests) {
   return and(eq(table.orgId, org.id), matchAny(table.leaveRequestId, requestIds));
 }
 
-/** Returns `requests`, each with its stored `chargedDates`. */
-export async function attachChargedDates(context, requests) {
-  const rows = await context.db
+const queryChargedDates = definePreparedQuery('charged_dates', ({ db, org }, { requestIds }) =>
+  db
     .select()
     .from(leaveDates)
-    .where(buildRequestFilter(context, leaveDates, requests))
-    .orderBy(leaveDates.date);
+    .where(and(eq(leaveDates.orgId, org.id), matchAny(leaveDates.leaveRequestId, requestIds)))
+    .orderBy(leaveDates.date),
+);
+
+/** Returns `requests`, each with its stored `chargedDates`. */
+export async function attachChargedDates(context, requests) {
+  if (requests.length === 0) {
+    return [];
+  }
+
+  const requestIds = requests.map(request => request.id);
+  const rows = await queryChargedDates(context, { requestIds });
   const rowsByRequestId = groupBy(rows, row => row.leaveRequestId);
 
   return requests.map(request => ({
@@ -60,26 +70,34 @@ export async function attachCalendars(context, requests) {
   }));
 }
 
-/** Replaces the stored dates of each request with its `chargedDates`. */
-export async function saveChargedDates(context, requests) {
+export async function insertChargedDates(context, requests) {
   const rows = requests.flatMap(({ id, orgId, memberId, chargedDates }) =>
     chargedDates.map(chargedDate => ({ ...chargedDate, orgId, memberId, leaveRequestId: id })),
   );
-  await context.db.delete(leaveDates).where(buildRequestFilter(context, leaveDates, requests));
   await insertRows(context, leaveDates, rows);
 }
 
-/** Replaces the stored work pattern of each request with that of its `calendar`. */
-export async function saveWorkPatterns(context, requests) {
+/** Replaces the stored dates of each request with its `chargedDates`. */
+export async function saveChargedDates(context, requests) {
+  await context.db.delete(leaveDates).where(buildRequestFilter(context, leaveDates, requests));
+  await insertChargedDates(context, requests);
+}
+
+export async function insertWorkPatterns(context, requests) {
   const rows = requests.map(({ id, orgId, calendar: { shiftDates, weekdayPeriods } }) => ({
     orgId,
     leaveRequestId: id,
     shiftDates,
     weekdayPeriods,
   }));
+  await insertRows(context, leaveWorkPatterns, rows);
+}
+
+/** Replaces the stored work pattern of each request with that of its `calendar`. */
+export async function saveWorkPatterns(context, requests) {
   const filter = buildRequestFilter(context, leaveWorkPatterns, requests);
   await context.db.delete(leaveWorkPatterns).where(filter);
-  await insertRows(context, leaveWorkPatterns, rows);
+  await insertWorkPatterns(context, requests);
 }
 
 /** Stores each request's `days`. */

@@ -5,7 +5,7 @@ import { lockMember } from '../members/lookup.js';
 import { assertDraftAllowed, buildDraft } from './draft.js';
 import { notifyApprovers, notifyRequester } from './notifications.js';
 import { publishLeaveChange } from './realtime.js';
-import { saveChargedDates, saveWorkPatterns } from './storage.js';
+import { insertChargedDates, insertWorkPatterns } from './storage.js';
 import { leaveRequests } from './tables.js';
 import { recordLeaveEvents } from './timeline.js';
 
@@ -42,7 +42,7 @@ async function insertLeaveRequest(context, { fields, chargedDates, calendar, isR
     .values({ ...fields, ...(isRecorded && approval), orgId: org.id, createdAt })
     .returning();
 
-  await saveChargedDates(context, [{ ...request, chargedDates }]);
-  await saveWorkPatterns(context, [{ ...request, calendar }]);
+  await insertChargedDates(context, [{ ...request, chargedDates }]);
+  await insertWorkPatterns(context, [{ ...request, calendar }]);
   return request;
 }

@@ -1,5 +1,6 @@
 import { getPermissionScope } from '@hourwell/domain/permissions';
 import { and, eq, gte, lte, ne, or, sql } from 'drizzle-orm';
+import { definePreparedQuery } from '../../db/preparedQuery.js';
 import { ForbiddenError } from '../../errors.js';
 import { leaveRequests } from '../leaveRequests/tables.js';
 import { getToday } from '../orgs/calendar.js';
@@ -24,12 +25,16 @@ const isSoleAuthority = sql`(members.role = 'admin' and ${approverId} is null an
 
 const nameFields = { id: members.id, fullName: members.fullName };
 
-/** Returns `{ id, fullName }` of the member's approver, or undefined when the admins decide. */
-export async function findApprover({ db }, member) {
-  const [approver] = await db
+const queryApprover = definePreparedQuery('approver', ({ db }, { memberId }) =>
+  db
     .select(nameFields)
     .from(members)
-    .where(eq(members.id, sql`(select ${approverId} from members where id = ${member.id})`));
+    .where(eq(members.id, sql`(select ${approverId} from members where id = ${memberId})`)),
+);
+
+/** Returns `{ id, fullName }` of the member's approver, or undefined when the admins decide. */
+export async function findApprover(context, member) {
+  const [approver] = await queryApprover(context, { memberId: member.id });
   return approver;
 }
 

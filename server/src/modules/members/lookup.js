@@ -1,5 +1,6 @@
 import { and, eq, getTableColumns } from 'drizzle-orm';
 import { matchAny } from '../../db/filters.js';
+import { definePreparedQuery } from '../../db/preparedQuery.js';
 import { requireRecord } from '../../errors.js';
 import { members, teams } from './tables.js';
 
@@ -16,15 +17,28 @@ export function selectMembers({ db }) {
   return db.select(memberFields).from(members).leftJoin(teams, eq(teams.id, members.teamId));
 }
 
-function selectMembersByIds(context, memberIds) {
+function selectMember(context, { memberId }) {
   return selectMembers(context).where(
-    and(eq(members.orgId, context.org.id), matchAny(members.id, memberIds)),
+    and(eq(members.orgId, context.org.id), eq(members.id, memberId)),
   );
 }
 
+const queryMember = definePreparedQuery('member', selectMember);
+
+const queryLockedMember = definePreparedQuery('locked_member', (context, values) =>
+  selectMember(context, values).for('no key update', { of: members }),
+);
+
+const queryLockedMembers = definePreparedQuery('locked_members', (context, { memberIds }) =>
+  selectMembers(context)
+    .where(and(eq(members.orgId, context.org.id), matchAny(members.id, memberIds)))
+    .orderBy(members.id)
+    .for('no key update', { of: members }),
+);
+
 /** Throws 404 for a member of another organization. Checks no permission. */
 export async function getMember(context, memberId) {
-  const [member] = await selectMembersByIds(context, [memberId]);
+  const [member] = await queryMember(context, { memberId });
   return requireRecord(member, 'Member', memberId);
 }
 
@@ -33,16 +47,14 @@ export async function getMember(context, memberId) {
  * members in the order of `memberIds`. Rows are locked in id order, which prevents deadlocks.
  */
 export async function lockMembers(context, memberIds) {
-  const rows = await selectMembersByIds(context, memberIds)
-    .orderBy(members.id)
-    .for('no key update', { of: members });
+  const rows = await queryLockedMembers(context, { memberIds });
   const memberById = new Map(rows.map(member => [member.id, member]));
   return memberIds.map(id => requireRecord(memberById.get(id), 'Member', id));
 }
 
 export async function lockMember(context, memberId) {
-  const [member] = await lockMembers(context, [memberId]);
-  return member;
+  const [member] = await queryLockedMember(context, { memberId });
+  return requireRecord(member, 'Member', memberId);
 }
 
 function selectTeam({ db, org }, teamId) {

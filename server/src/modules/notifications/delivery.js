@@ -1,14 +1,15 @@
 import { and, eq, ne } from 'drizzle-orm';
 import { matchAny } from '../../db/filters.js';
 import { insertRows } from '../../db/insertion.js';
+import { definePreparedQuery } from '../../db/preparedQuery.js';
 import { enqueueEmails, getAppUrl } from '../../mail/outbox.js';
 import { publishPrivateChange } from '../../realtime/events.js';
 import { members } from '../members/tables.js';
 import { loadPreferences } from './preferences.js';
 import { notifications } from './tables.js';
 
-async function getEmailByMemberId({ db, org }, memberIds) {
-  const rows = await db
+const queryAddresses = definePreparedQuery('addresses', ({ db, org }, { memberIds }) =>
+  db
     .select({ id: members.id, email: members.email })
     .from(members)
     .where(
@@ -17,7 +18,11 @@ async function getEmailByMemberId({ db, org }, memberIds) {
         matchAny(members.id, memberIds),
         ne(members.status, 'inactive'),
       ),
-    );
+    ),
+);
+
+async function getEmailByMemberId(context, memberIds) {
+  const rows = await queryAddresses(context, { memberIds });
   return new Map(rows.map(row => [row.id, row.email]));
 }
 

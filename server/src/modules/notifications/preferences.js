@@ -1,12 +1,12 @@
 import { NOTIFICATION_CATEGORIES } from '@hourwell/domain/notifications/schemas';
 import { and, eq } from 'drizzle-orm';
 import { matchAny } from '../../db/filters.js';
+import { definePreparedQuery } from '../../db/preparedQuery.js';
 import { publishPrivateChange } from '../../realtime/events.js';
 import { notificationPreferences } from './tables.js';
 
-/** Returns `getPreference(memberId, category)` for any of `memberIds`. */
-export async function loadPreferences({ db, org }, memberIds) {
-  const rows = await db
+const queryPreferences = definePreparedQuery('preferences', ({ db, org }, { memberIds }) =>
+  db
     .select()
     .from(notificationPreferences)
     .where(
@@ -14,7 +14,12 @@ export async function loadPreferences({ db, org }, memberIds) {
         eq(notificationPreferences.orgId, org.id),
         matchAny(notificationPreferences.memberId, memberIds),
       ),
-    );
+    ),
+);
+
+/** Returns `getPreference(memberId, category)` for any of `memberIds`. */
+export async function loadPreferences(context, memberIds) {
+  const rows = await queryPreferences(context, { memberIds });
   const rowByKey = new Map(rows.map(row => [`${row.memberId}:${row.category}`, row]));
 
   return function getPreference(memberId, category) {

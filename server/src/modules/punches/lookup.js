@@ -1,12 +1,16 @@
 import { LONG_SESSION_MS, getPunchFlags } from '@hourwell/domain/punches/flags';
 import { getInstantRange } from '@hourwell/domain/time';
-import { and, eq, getTableColumns, gte, isNotNull, lt, ne, or } from 'drizzle-orm';
+import { and, eq, getTableColumns, gte, isNotNull, lt, ne, or, sql } from 'drizzle-orm';
 import { matchAny } from '../../db/filters.js';
 import { selectPage } from '../../db/pagination.js';
+import { definePreparedQuery } from '../../db/preparedQuery.js';
 import { requireRecord } from '../../errors.js';
 import { buildListFilter } from '../members/access.js';
 import { members } from '../members/tables.js';
 import { punches, reviewCandidateFilter } from './tables.js';
+
+/** The status is a literal, because a prepared query's parameter cannot match a partial index. */
+export const openPunchFilter = sql`${punches.status} = 'open'`;
 
 export function serializePunch({ clock }, punch) {
   return { ...punch, flags: getPunchFlags(punch, clock.now()) };
@@ -37,13 +41,15 @@ export async function getPunch(context, punchId) {
   return punch;
 }
 
-export async function findOpenPunch({ db, org }, memberId) {
-  const [punch] = await db
+const queryOpenPunch = definePreparedQuery('open_punch', ({ db, org }, { memberId }) =>
+  db
     .select()
     .from(punches)
-    .where(
-      and(eq(punches.orgId, org.id), eq(punches.memberId, memberId), eq(punches.status, 'open')),
-    );
+    .where(and(eq(punches.orgId, org.id), eq(punches.memberId, memberId), openPunchFilter)),
+);
+
+export async function findOpenPunch(context, memberId) {
+  const [punch] = await queryOpenPunch(context, { memberId });
   return punch;
 }
 

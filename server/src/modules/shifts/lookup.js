@@ -3,15 +3,19 @@ import { getInstantRange } from '@hourwell/domain/time';
 import { and, eq, getTableColumns, gt, gte, lt, or } from 'drizzle-orm';
 import { matchAny } from '../../db/filters.js';
 import { selectPage } from '../../db/pagination.js';
+import { definePreparedQuery } from '../../db/preparedQuery.js';
 import { requireRecord } from '../../errors.js';
 import { buildListFilter, buildScopeFilter } from '../members/access.js';
 import { members } from '../members/tables.js';
-import { shifts } from './tables.js';
+import { shiftState, shifts } from './tables.js';
+
+function matchShiftStart({ org }, { start, end }) {
+  return and(eq(shifts.orgId, org.id), gte(shifts.start, start), lt(shifts.start, end));
+}
 
 /** A shift belongs to the date on which it starts. */
-export function buildShiftRangeFilter({ org }, range) {
-  const { start, end } = getInstantRange(range, org.timezone);
-  return and(eq(shifts.orgId, org.id), gte(shifts.start, start), lt(shifts.start, end));
+export function buildShiftRangeFilter(context, range) {
+  return matchShiftStart(context, getInstantRange(range, context.org.timezone));
 }
 
 /** Omits the ids that the organization lacks. Checks no permission. */
@@ -28,23 +32,30 @@ export async function getShift(context, shiftId) {
   return requireRecord(shift, 'Shift', shiftId);
 }
 
+const queryMemberShifts = definePreparedQuery(
+  'member_shifts',
+  (context, { memberIds, states, start, end }) =>
+    context.db
+      .select()
+      .from(shifts)
+      .where(
+        and(
+          matchShiftStart(context, { start, end }),
+          matchAny(shifts.memberId, memberIds),
+          matchAny(shifts.state, states),
+        ),
+      )
+      .orderBy(shifts.start),
+);
+
 /** Returns the shifts of `memberIds` that start in an inclusive range. Checks no permission. */
-export function listMemberShifts(context, { memberIds, from, to, state }) {
-  return context.db
-    .select()
-    .from(shifts)
-    .where(
-      and(
-        buildShiftRangeFilter(context, { from, to }),
-        matchAny(shifts.memberId, memberIds),
-        state ? eq(shifts.state, state) : undefined,
-      ),
-    )
-    .orderBy(shifts.start);
+export function listMemberShifts(context, { memberIds, from, to, states = shiftState.enumValues }) {
+  const interval = getInstantRange({ from, to }, context.org.timezone);
+  return queryMemberShifts(context, { memberIds, states, ...interval });
 }
 
 export function listPublishedShifts(context, { memberIds, from, to }) {
-  return listMemberShifts(context, { memberIds, from, to, state: 'published' });
+  return listMemberShifts(context, { memberIds, from, to, states: ['published'] });
 }
 
 /** Returns the shifts of `memberIds`, drafts included, that overlap the interval [start, end). */
