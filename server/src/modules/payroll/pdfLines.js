@@ -41,7 +41,7 @@ export function listEarningLines(payslip, currency) {
 
 export function listNetLines(payslip, currency) {
   const { gross, taxRatePct, disabilityRatePct, bonus, bonusDirectDeposit } = payslip;
-  const describeRate = ratePct => `${ratePct} % of ${formatMoney(gross, currency)}`;
+  const describeRate = ratePct => `${ratePct}% of ${formatMoney(gross, currency)}`;
   const bonusDetail = bonusDirectDeposit ? 'Paid by direct deposit' : 'Not paid by direct deposit';
   return [
     { label: 'Tax', detail: describeRate(taxRatePct), amount: negateMoney(payslip.tax) },
