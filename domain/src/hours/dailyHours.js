@@ -41,7 +41,7 @@ function calculateProposals(calendar, shiftIntervals, punches) {
     return () => null;
   }
 
-  const proposedPunches = punches.map(punch => ({ ...getProposedTimes(punch), recorded: punch }));
+  const proposedPunches = punches.map(punch => ({ recorded: punch, ...getProposedTimes(punch) }));
   const unflaggedPunches = punches.filter(punch => !hasTapFlag(punch));
   const proposedDays = calculateWorkedTime(calendar, shiftIntervals, proposedPunches);
   const unflaggedDays = calculateWorkedTime(calendar, shiftIntervals, unflaggedPunches);

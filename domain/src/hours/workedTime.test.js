@@ -56,6 +56,16 @@ describe('worked hours', () => {
       expected: { '2026-10-31': 9 },
     },
     {
+      name: 'deducts the break when a punch of no length starts with a longer one',
+      shifts: [DAY_SHIFT],
+      punches: [
+        buildPunch(MONDAY, '11:00', '12:00'),
+        buildPunch(MONDAY, '11:00', '11:00'),
+        buildPunch(MONDAY, '12:10', '17:00'),
+      ],
+      expected: { [MONDAY]: 5.5 },
+    },
+    {
       name: 'adds no hours for an open punch',
       shifts: [DAY_SHIFT],
       punches: [buildPunch(MONDAY, '09:00')],

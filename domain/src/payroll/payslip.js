@@ -57,11 +57,11 @@ export function calculatePayslip({ member, org, period, days, entries }) {
   const disability = calculatePercentage(gross, terms.disabilityRatePct);
 
   return {
-    ...terms,
-    ...paidTime,
     regularHours: convertToHours(paidTime.regularSeconds),
     overtimeHours: convertToHours(paidTime.overtimeSeconds),
     paidLeaveHours: convertToHours(paidTime.paidLeaveSeconds),
+    ...terms,
+    ...paidTime,
     ...earnings,
     gross,
     tax,

@@ -5,7 +5,7 @@ import { getInstantRange } from '@hourwell/domain/time';
 import { and, eq, gte, isNull, lt, lte, ne, or, sql } from 'drizzle-orm';
 import { members } from '../members/tables.js';
 import { punches } from '../punches/tables.js';
-import { loadHoursCalculator } from '../timesheets/memberHours.js';
+import { loadHoursIterator } from '../timesheets/memberHours.js';
 import { findOrCreateRows } from './storage.js';
 
 /** Selects those employed on a date of `period`. A punch counts too, in case `hireDate` is wrong. */
@@ -46,13 +46,12 @@ function listRowWarnings({ org }, period, { member, days }, { statement }) {
 export async function calculateDraftRows(context, period, payees) {
   const storedRows = await findOrCreateRows(context, period, payees);
   const rowByMemberId = new Map(storedRows.map(row => [row.memberId, row]));
-  const calculateHours = await loadHoursCalculator(context, payees, getPeriodRange(period));
+  const payeeHours = await loadHoursIterator(context, payees, getPeriodRange(period));
 
   const rows = [];
   const warnings = [];
-  for (const member of payees) {
-    const hours = calculateHours(member);
-    const row = buildDraftRow(context, period, hours, rowByMemberId.get(member.id));
+  for await (const hours of payeeHours) {
+    const row = buildDraftRow(context, period, hours, rowByMemberId.get(hours.member.id));
     rows.push(row);
     warnings.push(...listRowWarnings(context, period, hours, row));
   }

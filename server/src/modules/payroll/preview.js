@@ -1,15 +1,16 @@
 import { sumPayslips } from '@hourwell/domain/payroll/payslip';
 import { sortWarnings } from '@hourwell/domain/payroll/warnings';
 import { and } from 'drizzle-orm';
+import { memberFields } from '../members/lookup.js';
 import { iterateMemberBatches, selectMemberPage } from '../timesheets/memberBatches.js';
 import { buildDraftPayeeFilter, calculateDraftRows } from './drafts.js';
 import { buildDifferenceWarning, listEarlierDifferences } from './reconciliation.js';
 import { listRecordWarnings } from './recordWarnings.js';
 import { buildFinalizedPayeeFilter, listPayeeRows, serializePayslip } from './storage.js';
 
-function buildPayeeFilter(context, period, memberFilter) {
+function buildPayeeQuery(context, period, memberFilter) {
   const buildFilter = period.state === 'draft' ? buildDraftPayeeFilter : buildFinalizedPayeeFilter;
-  return and(buildFilter(context, period), memberFilter);
+  return { fields: memberFields, where: and(buildFilter(context, period), memberFilter) };
 }
 
 /** Returns the `{ rows, warnings }` of `payees`, for a period in either state. */
@@ -21,16 +22,16 @@ async function loadPayeeRows(context, period, payees) {
 
 /** Returns a page of a period's rows. `memberFilter` is a condition on `members`. */
 export async function loadPeriodPage(context, period, { memberFilter, page }) {
-  const where = buildPayeeFilter(context, period, memberFilter);
-  const { items: payees, nextCursor } = await selectMemberPage(context, where, page);
+  const query = buildPayeeQuery(context, period, memberFilter);
+  const { items: payees, nextCursor } = await selectMemberPage(context, { ...query, page });
   const { rows } = await loadPayeeRows(context, period, payees);
   return { items: rows, nextCursor };
 }
 
 /** Yields `{ rows, warnings }` for each batch of a period's payees. */
 export function iteratePeriodBatches(context, period, memberFilter) {
-  const where = buildPayeeFilter(context, period, memberFilter);
-  return iterateMemberBatches(context, { where }, payees => loadPayeeRows(context, period, payees));
+  const query = buildPayeeQuery(context, period, memberFilter);
+  return iterateMemberBatches(context, query, payees => loadPayeeRows(context, period, payees));
 }
 
 async function loadAllRows(context, period, memberFilter) {

@@ -9,7 +9,7 @@ import { leaveEvents, leaveRequests } from '../leaveRequests/tables.js';
 import { members } from '../members/tables.js';
 import { punchRevisions, punches } from '../punches/tables.js';
 import { iterateMemberBatches } from '../timesheets/memberBatches.js';
-import { loadHoursCalculator } from '../timesheets/memberHours.js';
+import { loadHoursIterator } from '../timesheets/memberHours.js';
 import { buildFinalizedPayeeFilter, listPayeeRows } from './storage.js';
 import { payPeriods, payslips } from './tables.js';
 
@@ -52,40 +52,39 @@ async function loadChangedMembers({ db, org }, since) {
   };
 }
 
-/** Recalculates the hours of `rows` with the overtime threshold that they were finalized with. */
-async function recalculateRows(context, period, rows) {
-  if (rows.length === 0) {
+/** Recalculates the hours of `payees` with the overtime threshold that they were finalized with. */
+async function listPayeeDifferences(context, period, payees) {
+  const rows = await listPayeeRows(context, period, payees);
+  const hourlyPayees = rows
+    .filter(row => row.statement.payType === 'hourly')
+    .map(row => ({ id: row.memberId, row }));
+  if (hourlyPayees.length === 0) {
     return [];
   }
 
   const org = { ...context.org, overtimeWeeklyHours: rows[0].statement.overtimeWeeklyHours };
-  const payees = rows.map(row => ({ id: row.memberId }));
-  const calculateHours = await loadHoursCalculator(
-    { ...context, org },
-    payees,
-    getPeriodRange(period),
-  );
+  const range = getPeriodRange(period);
+  const payeeHours = await loadHoursIterator({ ...context, org }, hourlyPayees, range);
 
-  return rows.map((row, index) => {
-    const { statement, reconciledTime } = row;
-    const paidTime = calculatePaidTime(calculateHours(payees[index]).days, statement);
+  const differences = [];
+  for await (const { member, days } of payeeHours) {
+    const { statement, reconciledTime } = member.row;
+    const paidTime = calculatePaidTime(days, statement);
     const previousTime = reconciledTime ?? statement;
     const grossDifference = calculateGrossDifference(statement, previousTime, paidTime);
-    return { row, paidTime, grossDifference };
-  });
+    if (grossDifference !== 0) {
+      differences.push({ row: member.row, paidTime, grossDifference });
+    }
+  }
+  return differences;
 }
 
 async function listPeriodDifferences(context, period, memberFilter) {
   const where = and(buildFinalizedPayeeFilter(context, period), memberFilter);
-  const batches = iterateMemberBatches(context, { where }, async payees => {
-    const rows = await listPayeeRows(context, period, payees);
-    const hourlyRows = rows.filter(row => row.statement.payType === 'hourly');
-    return recalculateRows(context, period, hourlyRows);
-  });
-
+  const loadBatch = payees => listPayeeDifferences(context, period, payees);
   const differences = [];
-  for await (const results of batches) {
-    differences.push(...results.filter(result => result.grossDifference !== 0));
+  for await (const batch of iterateMemberBatches(context, { where }, loadBatch)) {
+    differences.push(...batch);
   }
   return differences;
 }

@@ -21,7 +21,7 @@ export function selectPayslipRows({ db }) {
 
 /** Converts a row of `selectPayslipRows` to the API's payslip. */
 export function serializePayslip({ statement, reconciledTime, ...row }) {
-  return { ...row, ...statement };
+  return Object.assign(row, statement);
 }
 
 /** Throws 404 for a payslip of another organization. Checks no permission. */

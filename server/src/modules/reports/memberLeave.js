@@ -4,8 +4,8 @@ import { groupByMember } from '../timesheets/recordReaders.js';
 
 async function loadMemberLeave(context, members, range) {
   const memberIds = members.map(member => member.id);
-  const datesByMember = groupByMember(await listLeaveDates(context, { memberIds, ...range }));
-  return members.map(member => ({ member, leaveDates: datesByMember.get(member.id) ?? [] }));
+  const getLeaveDates = groupByMember(await listLeaveDates(context, { memberIds, ...range }));
+  return members.map(member => ({ member, leaveDates: getLeaveDates(member.id) }));
 }
 
 /** Like `iterateMemberHours`, but yields `{ member, leaveDates }` and loads no punch or shift. */

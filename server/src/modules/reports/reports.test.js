@@ -9,6 +9,7 @@ import {
   requestLeave,
 } from '../../../testing/factories/leave.js';
 import { recordDailyHours } from '../../../testing/factories/payroll.js';
+import { createOfflinePunch, sendTapAt } from '../../../testing/factories/punches.js';
 import { JUNE, createOvertimeFixture, getReport } from '../../../testing/factories/reports.js';
 import {
   addShift,
@@ -56,6 +57,27 @@ describe('GET /reports/:type', () => {
 
     assert.deepEqual(items[0].dates, ['2026-06-10']);
     assert.deepEqual(totals, { memberCount: 1, missedShiftCount: 1, missedHours: 8 });
+  });
+
+  it('reports a shift worked offline as awaiting approval, and not as an absence', async () => {
+    const { admin, employee } = await createShiftWeekFixture();
+    await createOfflinePunch(server, employee, '2026-06-10T09:00:00Z', '2026-06-10T17:00:00Z');
+
+    const hours = await getReport(admin, 'hours');
+    const absence = await getReport(admin, 'absence');
+
+    assert.deepEqual([hours.totals.unreviewedHours, absence.totals.missedShiftCount], [8, 0]);
+  });
+
+  it('counts an open punch as attendance with no hours', async () => {
+    const { admin, employee } = await createShiftWeekFixture();
+    await sendTapAt(server, employee, 'in', '2026-06-10T09:00:00Z');
+    server.clock.set('2026-06-10T18:00:00Z');
+
+    const hours = await getReport(admin, 'hours');
+    const absence = await getReport(admin, 'absence');
+
+    assert.deepEqual([hours.totals.totalHours, absence.totals.missedShiftCount], [6, 0]);
   });
 
   it('leaves efficiency blank for approved leave, drafts and days without shifts', async () => {

@@ -31,22 +31,24 @@ async function readRangePunches(context, memberIds, range, reader) {
   );
 
   const unflaggedFilter = and(isCounted, not(hasTapFlag), isRecordedInRange);
-  const punchesByMember = await reader.readPunches(context, unflaggedFilter);
+  const getUnflagged = await reader.readPunches(context, unflaggedFilter);
   // Flagged punches are few, and their flags and device times count too, so they are read whole.
   const flaggedFilter = and(isCounted, hasTapFlag, or(isRecordedInRange, isProposedInRange));
-  for (const [memberId, flaggedPunches] of await rowReader.readPunches(context, flaggedFilter)) {
-    punchesByMember.set(memberId, [...(punchesByMember.get(memberId) ?? []), ...flaggedPunches]);
-  }
-  return punchesByMember;
+  const getFlagged = await rowReader.readPunches(context, flaggedFilter);
+  return memberId => [...getUnflagged(memberId), ...getFlagged(memberId)];
 }
 
 /** A punch that lasts several days can match a shift outside `range`. */
-function extendRangeToPunches(range, punchesByMember, timezone) {
+function extendRangeToPunches(range, memberIds, getPunches, timezone) {
   const { start, end } = getInstantRange(range, timezone);
-  let firstMs = start.getTime();
-  let lastMs = end.getTime() - 1;
-  for (const memberPunches of punchesByMember.values()) {
-    for (const { inAt, outAt } of memberPunches.filter(punch => punch.outAt)) {
+  const [startMs, endMs] = [start.getTime(), end.getTime()];
+  const isClosedInRange = ({ inAt, outAt }) =>
+    inAt.getTime() < endMs && outAt?.getTime() >= startMs;
+
+  let firstMs = startMs;
+  let lastMs = endMs - 1;
+  for (const memberId of memberIds) {
+    for (const { inAt, outAt } of getPunches(memberId).filter(isClosedInRange)) {
       firstMs = Math.min(firstMs, inAt.getTime());
       lastMs = Math.max(lastMs, outAt.getTime());
     }
@@ -60,11 +62,9 @@ async function readPublishedShifts(context, memberIds, range, reader) {
     matchAny(shifts.memberId, memberIds),
     eq(shifts.state, 'published'),
   );
-  const shiftsByMember = await reader.readShifts(context, filter);
-  for (const memberShifts of shiftsByMember.values()) {
-    memberShifts.sort((first, second) => first.start.getTime() - second.start.getTime());
-  }
-  return shiftsByMember;
+  const getShifts = await reader.readShifts(context, filter);
+  const compareStarts = (first, second) => first.start.getTime() - second.start.getTime();
+  return memberId => getShifts(memberId).sort(compareStarts);
 }
 
 /** Returns a function from a member's id to the records that decide their hours in `range`. */
@@ -72,14 +72,14 @@ export async function loadHoursRecords(context, memberIds, range, reader = rowRe
   const { timezone, weekStart } = context.org;
   const weeks = getWholeWeekRange(range, weekStart, MARGIN_DAYS);
 
-  const punchesByMember = await readRangePunches(context, memberIds, weeks, reader);
-  const shiftRange = extendRangeToPunches(weeks, punchesByMember, timezone);
-  const shiftsByMember = await readPublishedShifts(context, memberIds, shiftRange, reader);
-  const leaveDatesByMember = groupByMember(await listLeaveDates(context, { memberIds, ...weeks }));
+  const getPunches = await readRangePunches(context, memberIds, weeks, reader);
+  const shiftRange = extendRangeToPunches(weeks, memberIds, getPunches, timezone);
+  const getShifts = await readPublishedShifts(context, memberIds, shiftRange, reader);
+  const getLeaveDates = groupByMember(await listLeaveDates(context, { memberIds, ...weeks }));
 
   return memberId => ({
-    punches: punchesByMember.get(memberId) ?? [],
-    shifts: shiftsByMember.get(memberId) ?? [],
-    leaveDates: leaveDatesByMember.get(memberId) ?? [],
+    punches: getPunches(memberId),
+    shifts: getShifts(memberId),
+    leaveDates: getLeaveDates(memberId),
   });
 }

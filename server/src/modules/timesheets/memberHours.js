@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { createCalendar } from '@hourwell/domain/hours/calendar';
 import { calculateDailyHours } from '@hourwell/domain/hours/dailyHours';
 import { calculateProjection } from '@hourwell/domain/hours/projection';
@@ -5,11 +6,7 @@ import { loadHoursRecords } from './hoursRecords.js';
 import { iterateMemberBatches } from './memberBatches.js';
 import { rowReader, timeReader } from './recordReaders.js';
 
-/**
- * Returns a function from one of `members` to `{ member, days, getProjection }`, where `days` holds
- * the result of `calculateDailyHours` for each date of the inclusive `range`. Checks no permission.
- */
-export async function loadHoursCalculator(context, members, range, reader = timeReader) {
+async function loadHoursCalculator(context, members, range, reader) {
   const { clock, org } = context;
   const memberIds = members.map(member => member.id);
   const getRecords = await loadHoursRecords(context, memberIds, range, reader);
@@ -26,20 +23,32 @@ export async function loadHoursCalculator(context, members, range, reader = time
   });
 }
 
-/** Returns the hours of each of `members`, with every column of their punches and shifts. */
-export async function loadMemberHours(context, members, range) {
-  return members.map(await loadHoursCalculator(context, members, range, rowReader));
+/**
+ * Returns `{ member, days, getProjection }` for each of `members`, where `days` holds the result of
+ * `calculateDailyHours` for each date of the inclusive `range`. Checks no permission.
+ */
+export async function loadMemberHours(context, members, range, reader = rowReader) {
+  return members.map(await loadHoursCalculator(context, members, range, reader));
 }
 
-/** Yields the hours of each member who matches the condition `where`, in name order after `cursor`. */
+async function* calculateEachMember(members, calculateHours) {
+  for (const member of members) {
+    yield calculateHours(member);
+    // Lets other requests run, and the queries of the following batches.
+    await setImmediate();
+  }
+}
+
+/** Like `loadMemberHours` with `timeReader`, but returns an async iterator instead of an array. */
+export async function loadHoursIterator(context, members, range) {
+  const calculateHours = await loadHoursCalculator(context, members, range, timeReader);
+  return calculateEachMember(members, calculateHours);
+}
+
+/** Yields the hours of each member who matches the condition `where`, by name, after `cursor`. */
 export async function* iterateMemberHours(context, { where, range, cursor }) {
-  const batches = iterateMemberBatches(context, { where, cursor }, async members => ({
-    members,
-    calculateHours: await loadHoursCalculator(context, members, range),
-  }));
-  for await (const { members, calculateHours } of batches) {
-    for (const member of members) {
-      yield calculateHours(member);
-    }
+  const loadBatch = members => loadHoursIterator(context, members, range);
+  for await (const batch of iterateMemberBatches(context, { where, cursor }, loadBatch)) {
+    yield* batch;
   }
 }

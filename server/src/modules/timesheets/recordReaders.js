@@ -1,45 +1,47 @@
-// A reader returns a Map from a member's id to their punches, or their shifts, that match `where`.
+// A reader returns a function from a member's id to their punches, or their shifts, that match `where`.
 import { groupBy } from '@hourwell/domain/collections';
 import { sql } from 'drizzle-orm';
 import { punches } from '../punches/tables.js';
 import { shifts } from '../shifts/tables.js';
 
+/** Returns a function from a member's id to their `rows`. */
 export function groupByMember(rows) {
-  return groupBy(rows, row => row.memberId);
+  const rowsByMemberId = groupBy(rows, row => row.memberId);
+  return memberId => rowsByMemberId.get(memberId) ?? [];
 }
 
 async function readRows({ db }, table, where) {
   return groupByMember(await db.select().from(table).where(where));
 }
 
-/** One JSON array of integers per member decodes many times faster than one row per record. */
+/**
+ * One JSON array of integers per member decodes many times faster than one row per record. It is
+ * parsed on demand, so that a waiting batch gives the garbage collector no objects to copy.
+ */
 async function readIntegers({ db }, table, where, { columns, createRecord }) {
-  const tuples = sql`to_json(array_agg(array[${sql.join(columns, sql`, `)}]))`;
+  const json = sql`to_json(array_agg(array[${sql.join(columns, sql`, `)}]))::text`;
   const rows = await db
-    .select({ memberId: table.memberId, tuples })
+    .select({ memberId: table.memberId, json })
     .from(table)
     .where(where)
     .groupBy(table.memberId);
-  return new Map(rows.map(row => [row.memberId, row.tuples.map(createRecord)]));
+  const jsonByMemberId = new Map(rows.map(row => [row.memberId, row.json]));
+  return memberId => JSON.parse(jsonByMemberId.get(memberId) ?? '[]').map(createRecord);
 }
 
-function convertToUnixMs(column) {
-  return sql`(date_part('epoch', ${column}) * 1000)::bigint`;
-}
+const encodeInstant = column => sql`(date_part('epoch', ${column}) * 1000)::bigint`;
+const decodeInstant = unixMs => (unixMs === null ? null : new Date(unixMs));
 
 const PUNCH_TIMES = {
-  columns: [convertToUnixMs(punches.inAt), convertToUnixMs(punches.outAt)],
-  createRecord: ([inMs, outMs]) => ({
-    inAt: new Date(inMs),
-    outAt: outMs === null ? null : new Date(outMs),
-  }),
+  columns: [encodeInstant(punches.inAt), encodeInstant(punches.outAt)],
+  createRecord: ([inAt, outAt]) => ({ inAt: decodeInstant(inAt), outAt: decodeInstant(outAt) }),
 };
 
 const SHIFT_TIMES = {
-  columns: [convertToUnixMs(shifts.start), convertToUnixMs(shifts.end), shifts.breakMin],
-  createRecord: ([startMs, endMs, breakMin]) => ({
-    start: new Date(startMs),
-    end: new Date(endMs),
+  columns: [encodeInstant(shifts.start), encodeInstant(shifts.end), shifts.breakMin],
+  createRecord: ([start, end, breakMin]) => ({
+    start: decodeInstant(start),
+    end: decodeInstant(end),
     breakMin,
   }),
 };

@@ -6,7 +6,8 @@ import { matchAny } from '../../db/filters.js';
 import { members } from '../members/tables.js';
 import { getToday } from '../orgs/calendar.js';
 import { selectMemberPage } from './memberBatches.js';
-import { iterateMemberHours, loadHoursCalculator } from './memberHours.js';
+import { iterateMemberHours, loadMemberHours } from './memberHours.js';
+import { timeReader } from './recordReaders.js';
 import { buildStaffFilter } from './staffFilter.js';
 
 function getQueryWeek(context, { date }) {
@@ -47,9 +48,9 @@ export async function listTeamTimesheets(context, query) {
     ? await buildOvertimeFilter(context, staffFilter, week, query)
     : staffFilter;
 
-  const { items, nextCursor } = await selectMemberPage(context, where, query);
-  const calculateHours = await loadHoursCalculator(context, items, week);
-  return { ...week, items: items.map(calculateHours).map(summarizeWeek), nextCursor };
+  const { items, nextCursor } = await selectMemberPage(context, { where, page: query });
+  const pageHours = await loadMemberHours(context, items, week, timeReader);
+  return { ...week, items: pageHours.map(summarizeWeek), nextCursor };
 }
 
 const TOTAL_HEADER_BY_FIELD = {
