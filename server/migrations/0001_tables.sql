@@ -84,7 +84,7 @@ CREATE TABLE "leave_accounts" (
 	"cap_days" numeric(14, 6),
 	"settled_month" text,
 	"notified_loss_date" date,
-	CONSTRAINT "leave_accounts_member_id_leave_type_id_pk" PRIMARY KEY("member_id","leave_type_id")
+	CONSTRAINT "leave_accounts_leave_type_id_member_id_pk" PRIMARY KEY("leave_type_id","member_id")
 );
 --> statement-breakpoint
 CREATE TABLE "leave_policies" (
@@ -514,14 +514,16 @@ CREATE INDEX "sessions_member_id_index" ON "sessions" USING btree ("member_id");
 CREATE INDEX "device_tokens_session_id_index" ON "device_tokens" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "documents_member_id_created_at_id_index" ON "documents" USING btree ("member_id","created_at","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "holidays_org_id_date_index" ON "holidays" USING btree ("org_id","date");--> statement-breakpoint
-CREATE INDEX "booked_dates_member_id_date_index" ON "booked_dates" USING btree ("member_id","date");--> statement-breakpoint
+CREATE INDEX "booked_dates_totals_index" ON "booked_dates" USING btree ("leave_type_id","org_id","member_id","date","days");--> statement-breakpoint
 CREATE UNIQUE INDEX "leave_types_name_index" ON "leave_types" USING btree ("org_id",lower(name));--> statement-breakpoint
-CREATE INDEX "ledger_entries_totals_index" ON "ledger_entries" USING btree ("org_id","leave_type_id","member_id","date","days","accrued_days","used_days","pending_days");--> statement-breakpoint
+CREATE INDEX "ledger_entries_totals_index" ON "ledger_entries" USING btree ("leave_type_id","org_id","member_id","date","days","accrued_days","used_days","pending_days");--> statement-breakpoint
 CREATE UNIQUE INDEX "ledger_entries_once_a_month_index" ON "ledger_entries" USING btree ("member_id","leave_type_id","kind",date_trunc('month', date::timestamp)) WHERE kind in ('accrual', 'expiry');--> statement-breakpoint
 CREATE INDEX "leave_dates_member_id_date_index" ON "leave_dates" USING btree ("member_id","date");--> statement-breakpoint
 CREATE INDEX "leave_dates_org_id_date_index" ON "leave_dates" USING btree ("org_id","date");--> statement-breakpoint
 CREATE INDEX "leave_events_leave_request_id_index" ON "leave_events" USING btree ("leave_request_id");--> statement-breakpoint
 CREATE INDEX "leave_requests_member_id_start_date_index" ON "leave_requests" USING btree ("member_id","start_date");--> statement-breakpoint
+CREATE INDEX "leave_requests_leave_type_id_index" ON "leave_requests" USING btree ("leave_type_id");--> statement-breakpoint
+CREATE INDEX "leave_requests_org_id_start_date_id_index" ON "leave_requests" USING btree ("org_id","start_date","id");--> statement-breakpoint
 CREATE INDEX "leave_requests_org_id_state_start_date_index" ON "leave_requests" USING btree ("org_id","state","start_date");--> statement-breakpoint
 CREATE INDEX "leave_requests_org_id_end_date_start_date_index" ON "leave_requests" USING btree ("org_id","end_date","start_date");--> statement-breakpoint
 CREATE INDEX "leave_requests_org_id_decided_at_id_index" ON "leave_requests" USING btree ("org_id","decided_at","id");--> statement-breakpoint
@@ -548,6 +550,7 @@ CREATE INDEX "punch_revisions_punch_id_index" ON "punch_revisions" USING btree (
 CREATE INDEX "punch_revisions_org_id_created_at_index" ON "punch_revisions" USING btree ("org_id","created_at");--> statement-breakpoint
 CREATE INDEX "punches_member_id_in_at_index" ON "punches" USING btree ("member_id","in_at");--> statement-breakpoint
 CREATE INDEX "punches_org_id_in_at_id_index" ON "punches" USING btree ("org_id","in_at","id");--> statement-breakpoint
+CREATE INDEX "punches_device_time_index" ON "punches" USING btree ("org_id","device_in_at") WHERE in_flag is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "punches_one_open_index" ON "punches" USING btree ("member_id") WHERE status = 'open';--> statement-breakpoint
 CREATE INDEX "punches_review_index" ON "punches" USING btree ("org_id","member_id") WHERE (in_flag is not null or out_flag is not null or (not is_length_reviewed and (out_at is null or out_at - in_at > interval '57600000 ms')));--> statement-breakpoint
 CREATE UNIQUE INDEX "taps_member_id_client_id_index" ON "taps" USING btree ("member_id","client_id");--> statement-breakpoint

@@ -43,6 +43,7 @@ export const leaveTypes = pgTable(
   table => [uniqueIndex('leave_types_name_index').on(table.orgId, sql`lower(name)`)],
 );
 
+/** Each table has an index that starts with `leaveTypeId`, which deleting a leave type needs. */
 function defineAccountKeyColumns() {
   return {
     orgId: defineOrgIdColumn(),
@@ -66,7 +67,7 @@ export const leaveAccounts = pgTable(
     // The date of the last upcoming loss that the member was notified of.
     notifiedLossDate: date(),
   },
-  table => [primaryKey({ columns: [table.memberId, table.leaveTypeId] })],
+  table => [primaryKey({ columns: [table.leaveTypeId, table.memberId] })],
 );
 
 export const ledgerEntryKind = pgEnum('ledger_entry_kind', [
@@ -113,8 +114,8 @@ export const ledgerEntries = pgTable(
   table => [
     // The trailing columns let PostgreSQL sum a ledger from the index alone.
     index('ledger_entries_totals_index').on(
-      table.orgId,
       table.leaveTypeId,
+      table.orgId,
       table.memberId,
       table.date,
       table.days,
@@ -144,6 +145,12 @@ export const bookedDates = pgTable(
   },
   table => [
     primaryKey({ columns: [table.leaveRequestId, table.date] }),
-    index().on(table.memberId, table.date),
+    index('booked_dates_totals_index').on(
+      table.leaveTypeId,
+      table.orgId,
+      table.memberId,
+      table.date,
+      table.days,
+    ),
   ],
 );

@@ -34,6 +34,8 @@ export const leaveRequests = pgTable(
   },
   table => [
     index().on(table.memberId, table.startDate),
+    index().on(table.leaveTypeId),
+    index().on(table.orgId, table.startDate, table.id),
     index().on(table.orgId, table.state, table.startDate),
     index().on(table.orgId, table.endDate, table.startDate),
     index().on(table.orgId, table.decidedAt, table.id),

@@ -58,6 +58,9 @@ export const punches = pgTable(
   table => [
     index().on(table.memberId, table.inAt),
     index().on(table.orgId, table.inAt, table.id),
+    index('punches_device_time_index')
+      .on(table.orgId, table.deviceInAt)
+      .where(sql`in_flag is not null`),
     uniqueIndex('punches_one_open_index')
       .on(table.memberId)
       .where(sql`status = 'open'`),
