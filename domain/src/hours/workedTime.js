@@ -73,15 +73,13 @@ function compareSessions(first, second) {
 function mergeSessionsByShift(sortedSessions) {
   const attendances = [];
   for (const { shiftIndex, startSecond, endSecond, segments } of sortedSessions) {
-    if (shiftIndex !== undefined) {
-      const previous = attendances[shiftIndex];
-      attendances[shiftIndex] = {
-        endSecond,
-        segments: previous ? [...previous.segments, ...segments] : segments,
-        punchedOutSeconds: previous
-          ? previous.punchedOutSeconds + Math.max(0, startSecond - previous.endSecond)
-          : 0,
-      };
+    const attendance = attendances[shiftIndex];
+    if (attendance) {
+      attendance.segments = [...attendance.segments, ...segments];
+      attendance.punchedOutSeconds += Math.max(0, startSecond - attendance.endSecond);
+      attendance.endSecond = endSecond;
+    } else if (shiftIndex !== undefined) {
+      attendances[shiftIndex] = { segments, punchedOutSeconds: 0, endSecond };
     }
   }
   return attendances;

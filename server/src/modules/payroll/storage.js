@@ -21,6 +21,7 @@ export function selectPayslipRows({ db }) {
 
 /** Converts a row of `selectPayslipRows` to the API's payslip. */
 export function serializePayslip({ statement, reconciledTime, ...row }) {
+  // Spreading this many fields is several times slower, and a summary does it for every payslip.
   return Object.assign(row, statement);
 }
 
