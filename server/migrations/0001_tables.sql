@@ -562,4 +562,4 @@ CREATE INDEX "requests_org_id_state_date_index" ON "requests" USING btree ("org_
 CREATE INDEX "requests_org_id_decided_at_id_index" ON "requests" USING btree ("org_id","decided_at","id");--> statement-breakpoint
 CREATE INDEX "requests_colleague_id_index" ON "requests" USING btree ("colleague_id");--> statement-breakpoint
 CREATE INDEX "shifts_member_id_start_index" ON "shifts" USING btree ("member_id","start");--> statement-breakpoint
-CREATE INDEX "shifts_org_id_start_id_index" ON "shifts" USING btree ("org_id","start","id");
+CREATE INDEX "shifts_by_start_index" ON "shifts" USING btree ("org_id","start","id","end","state","member_id");

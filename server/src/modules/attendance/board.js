@@ -25,16 +25,11 @@ import {
 // Up to this size, reading a group's own records is faster than reading the organization's day.
 const SMALL_GROUP_SIZE = 500;
 
-const sortKey = { fullName: members.fullName, memberId: members.id };
+const listMemberIds = page => page.items.map(row => row.memberId);
 
-/** Returns the ids of the members who match `where`, or undefined when there are too many. */
-async function findSmallGroupIds({ db }, where) {
-  const rows = await db
-    .select({ id: members.id })
-    .from(members)
-    .where(where)
-    .limit(SMALL_GROUP_SIZE + 1);
-  return rows.length > SMALL_GROUP_SIZE ? undefined : rows.map(row => row.id);
+function selectMemberPage({ db }, where, page) {
+  const sortKey = { fullName: members.fullName, memberId: members.id };
+  return selectPage(db.select(sortKey).from(members), { where, sortKey, page });
 }
 
 function selectStatusGroups(context, day, where) {
@@ -43,6 +38,10 @@ function selectStatusGroups(context, day, where) {
     .from(members)
     .where(where)
     .groupBy(sql`1`);
+}
+
+function getIdsWithStatus(statusGroups, status) {
+  return statusGroups.find(group => group.status === status)?.ids ?? [];
 }
 
 const queryStatusGroups = definePreparedQuery('board_statuses', (context, day) =>
@@ -96,37 +95,40 @@ function buildBoardItem(row, records, now) {
   };
 }
 
-/** `counts` covers every page, and ignores `query.status`. */
-export async function getAttendanceBoard(context, query) {
-  const day = getBoardDay(context, query.date ?? getToday(context));
+/** Returns the ids of the matching staff grouped by status, and the `page` that `query` asks for. */
+async function loadStaff(context, day, query) {
   const staffFilter = await buildStaffFilter(context, query, day.date);
-  const groupIds = await findSmallGroupIds(context, staffFilter);
+  const group = await selectMemberPage(context, staffFilter, { limit: SMALL_GROUP_SIZE });
+  const groupIds = group.nextCursor ? undefined : listMemberIds(group);
   const statusGroups = groupIds
     ? await queryStatusGroups(context, { ...day, memberIds: groupIds })
     : await selectStatusGroups(context, day, staffFilter);
-  const listIds = status => statusGroups.find(group => group.status === status)?.ids ?? [];
+
+  const isWholeGroup = groupIds?.length <= query.limit && !query.status && !query.cursor;
+  const listedIds = query.status ? getIdsWithStatus(statusGroups, query.status) : groupIds;
+  const where = listedIds ? matchAny(members.id, listedIds) : staffFilter;
+  return {
+    statusGroups,
+    page: isWholeGroup ? group : await selectMemberPage(context, where, query),
+  };
+}
+
+/** `counts` covers every page, and ignores `query.status`. */
+export async function getAttendanceBoard(context, query) {
+  const day = getBoardDay(context, query.date ?? getToday(context));
+  const { statusGroups, page } = await loadStaff(context, day, query);
+  const getRecords = await loadDayRecords(context, { ...day, memberIds: listMemberIds(page) });
+
   const statusById = new Map(
     statusGroups.flatMap(({ status, ids }) => ids.map(id => [id, status])),
   );
-
-  const listedIds = query.status ? listIds(query.status) : groupIds;
-  const { items, nextCursor } = await selectPage(context.db.select(sortKey).from(members), {
-    where: listedIds ? matchAny(members.id, listedIds) : staffFilter,
-    sortKey,
-    page: query,
+  const items = page.items.map(row => {
+    // A member who was added after the statuses were read has no records yet.
+    const status = statusById.get(row.memberId) ?? 'unscheduled';
+    return buildBoardItem({ ...row, status }, getRecords(row.memberId), day.now);
   });
-
-  const pageIds = items.map(row => row.memberId);
-  const getRecords = await loadDayRecords(context, { ...day, memberIds: pageIds });
-  // A member who was added after the statuses were read has no records yet.
-  const rows = items.map(row => ({
-    ...row,
-    status: statusById.get(row.memberId) ?? 'unscheduled',
-  }));
-  return {
-    date: day.date,
-    counts: Object.fromEntries(ATTENDANCE_STATUSES.map(name => [name, listIds(name).length])),
-    items: rows.map(row => buildBoardItem(row, getRecords(row.memberId), day.now)),
-    nextCursor,
-  };
+  const counts = Object.fromEntries(
+    ATTENDANCE_STATUSES.map(status => [status, getIdsWithStatus(statusGroups, status).length]),
+  );
+  return { date: day.date, counts, items, nextCursor: page.nextCursor };
 }

@@ -22,7 +22,15 @@ export const shifts = pgTable(
   },
   table => [
     index().on(table.memberId, table.start),
-    index().on(table.orgId, table.start, table.id),
+    // The trailing columns let the attendance board read an organization's day from the index alone.
+    index('shifts_by_start_index').on(
+      table.orgId,
+      table.start,
+      table.id,
+      table.end,
+      table.state,
+      table.memberId,
+    ),
     check('shifts_order_check', sql`"end" > start`),
   ],
 );
