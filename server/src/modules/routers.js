@@ -25,14 +25,14 @@ export const publicRouters = [signInRouter];
 /** Routes that need a token, which may act as no member yet. */
 export const sessionRouters = [sessionRouter, orgCreationRouter];
 
-/** Routes that need a token that acts as a member. */
+/** Routes that need a token that acts as a member. Express tries them in order, so the busiest are first. */
 export const memberRouters = [
   punchesRouter,
+  attendanceRouter,
   timesheetsRouter,
   leaveRouter,
   leaveRequestsRouter,
   approvalsRouter,
-  attendanceRouter,
   punchReviewsRouter,
   requestsRouter,
   shiftsRouter,

@@ -44,6 +44,12 @@ function getIdsWithStatus(statusGroups, status) {
   return statusGroups.find(group => group.status === status)?.ids ?? [];
 }
 
+/** Encodes each value once. node-postgres would encode it for each of its many placeholders. */
+function encodeDay(day, memberIds) {
+  const entries = Object.entries(day).map(([name, value]) => [name, value.toJSON?.() ?? value]);
+  return { ...Object.fromEntries(entries), memberIds: `{${memberIds.join(',')}}` };
+}
+
 const queryStatusGroups = definePreparedQuery('board_statuses', (context, day) =>
   selectStatusGroups(context, day, matchAny(members.id, day.memberIds)),
 );
@@ -66,13 +72,13 @@ const queryDayShifts = definePreparedQuery('board_shifts', (context, day) =>
   context.db.select().from(shifts).where(buildBoardShiftFilter(context, day)).orderBy(shifts.start),
 );
 
-/** Returns a function from one of `day.memberIds` to their punches, shifts and leave. */
-async function loadDayRecords(context, day) {
-  const { date, memberIds } = day;
+/** Returns a function from one of `memberIds` to their punches, shifts and leave. */
+async function loadDayRecords(context, day, memberIds) {
+  const values = encodeDay(day, memberIds);
   const rowLists = await Promise.all([
-    queryDayPunches(context, day),
-    queryDayShifts(context, day),
-    listLeaveDates(context, { memberIds, from: date, to: date }),
+    queryDayPunches(context, values),
+    queryDayShifts(context, values),
+    listLeaveDates(context, { memberIds, from: day.date, to: day.date }),
   ]);
 
   const [punchesByMember, shiftsByMember, leaveByMember] = rowLists.map(rows =>
@@ -85,10 +91,12 @@ async function loadDayRecords(context, day) {
   });
 }
 
-function buildBoardItem(row, records, now) {
-  const arrivedAt = row.status === 'late' ? now : records.punches.map(getAttendedTimes)[0]?.inAt;
+function buildBoardItem({ fullName, memberId }, status, records, now) {
+  const arrivedAt = status === 'late' ? now : records.punches.map(getAttendedTimes)[0]?.inAt;
   return {
-    ...row,
+    fullName,
+    memberId,
+    status,
     ...records,
     since: records.punches.find(punch => !punch.outAt)?.inAt ?? null,
     minutesLate: arrivedAt ? calculateMinutesLate(records.shifts, arrivedAt) : 0,
@@ -101,7 +109,7 @@ async function loadStaff(context, day, query) {
   const group = await selectMemberPage(context, staffFilter, { limit: SMALL_GROUP_SIZE });
   const groupIds = group.nextCursor ? undefined : listMemberIds(group);
   const statusGroups = groupIds
-    ? await queryStatusGroups(context, { ...day, memberIds: groupIds })
+    ? await queryStatusGroups(context, encodeDay(day, groupIds))
     : await selectStatusGroups(context, day, staffFilter);
 
   const isWholeGroup = groupIds?.length <= query.limit && !query.status && !query.cursor;
@@ -117,7 +125,7 @@ async function loadStaff(context, day, query) {
 export async function getAttendanceBoard(context, query) {
   const day = getBoardDay(context, query.date ?? getToday(context));
   const { statusGroups, page } = await loadStaff(context, day, query);
-  const getRecords = await loadDayRecords(context, { ...day, memberIds: listMemberIds(page) });
+  const getRecords = await loadDayRecords(context, day, listMemberIds(page));
 
   const statusById = new Map(
     statusGroups.flatMap(({ status, ids }) => ids.map(id => [id, status])),
@@ -125,7 +133,7 @@ export async function getAttendanceBoard(context, query) {
   const items = page.items.map(row => {
     // A member who was added after the statuses were read has no records yet.
     const status = statusById.get(row.memberId) ?? 'unscheduled';
-    return buildBoardItem({ ...row, status }, getRecords(row.memberId), day.now);
+    return buildBoardItem(row, status, getRecords(row.memberId), day.now);
   });
   const counts = Object.fromEntries(
     ATTENDANCE_STATUSES.map(status => [status, getIdsWithStatus(statusGroups, status).length]),

@@ -17,18 +17,16 @@ const matchInterval = (column, start, end) => and(gte(column, start), lt(column,
 /** Returns the `day` that the other functions take. Adding `memberIds` limits them to those members. */
 export function getBoardDay({ clock, org }, date) {
   const { start, end } = getInstantRange({ from: date, to: date }, org.timezone);
-  const previousStart = new Date(start.getTime() - DAY_MS);
   const now = clock.now();
-  const isToday = start <= now && now < end;
   return {
     date,
     start,
     end,
-    previousStart,
+    previousStart: new Date(start.getTime() - DAY_MS),
     nextEnd: new Date(end.getTime() + DAY_MS),
     now,
     hasBegun: start <= now,
-    earliestShiftStart: isToday ? previousStart : start,
+    isToday: start <= now && now < end,
     lateShiftStart: new Date(now - LATE_THRESHOLD_MS),
   };
 }
@@ -37,21 +35,22 @@ function buildOwnerFilter({ org }, { memberIds }, table) {
   return and(eq(table.orgId, org.id), memberIds && matchAny(table.memberId, memberIds));
 }
 
-function buildPublishedFilter(context, day, earliestStart) {
+function buildPublishedFilter(context, day) {
   return and(
     buildOwnerFilter(context, day, shifts),
     eq(shifts.state, 'published'),
-    matchInterval(shifts.start, earliestStart, day.end),
+    matchInterval(shifts.start, day.previousStart, day.end),
     gt(shifts.end, day.start),
   );
 }
 
+function matchBoardShift(day) {
+  return or(gte(shifts.start, day.start), and(sql`${day.isToday}`, gt(shifts.end, day.now)));
+}
+
 /** Selects the shifts that start on the date and, for today, last night's until they end. */
 export function buildBoardShiftFilter(context, day) {
-  return and(
-    buildPublishedFilter(context, day, day.earliestShiftStart),
-    or(gte(shifts.start, day.start), gt(shifts.end, day.now)),
-  );
+  return and(buildPublishedFilter(context, day), matchBoardShift(day));
 }
 
 /** An open punch applies to every date from its start until today. */
@@ -66,7 +65,7 @@ export function buildOpenPunchFilter(context, day) {
 
 /** Selects each member's span of shifts on the board, and the end of their shift from last night. */
 function selectShiftSpans(context, day) {
-  const isBoardShift = buildBoardShiftFilter(context, { ...day, memberIds: undefined });
+  const isBoardShift = matchBoardShift(day);
   const isFromLastNight = lt(shifts.start, day.start);
 
   return context.db
@@ -77,7 +76,7 @@ function selectShiftSpans(context, day) {
       nightEnd: sql`max(${shifts.end}) filter (where ${isFromLastNight})`.as('night_end'),
     })
     .from(shifts)
-    .where(buildPublishedFilter(context, day, day.previousStart))
+    .where(buildPublishedFilter(context, day))
     .groupBy(shifts.memberId);
 }
 

@@ -3,6 +3,7 @@
 import { listChargedDates, sumChargedDays } from '@hourwell/domain/leaveRequests/chargedDates';
 import { areRequestsOverlapping } from '@hourwell/domain/leaveRequests/rules';
 import { and, eq } from 'drizzle-orm';
+import { definePreparedQuery } from '../../db/preparedQuery.js';
 import { ConflictError } from '../../errors.js';
 import { assertDaysAvailable, getBalance } from '../leave/availableDays.js';
 import { findDateWithAvailableDays } from '../leave/projection.js';
@@ -11,6 +12,12 @@ import { assertDecisionPermission } from '../members/approvers.js';
 import { attachChargedDates, buildRangeFilter, listActiveRequests } from './storage.js';
 import { leaveRequests } from './tables.js';
 import { loadWorkCalendars } from './workCalendar.js';
+
+const queryRequestsInRange = definePreparedQuery(
+  'leave_in_range',
+  (context, { memberId, ...range }) =>
+    listActiveRequests(context, and(eq(leaveRequests.memberId, memberId), buildRangeFilter(range))),
+);
 
 /** `isRecorded` is true when an approver enters the leave for `member`. */
 export async function buildDraft(context, member, input) {
@@ -63,10 +70,7 @@ export function assertHasWorkingDay({ startDate, endDate, days }) {
 
 async function assertNoOverlap(context, { fields, chargedDates }) {
   const range = { from: fields.startDate, to: fields.endDate };
-  const requests = await listActiveRequests(
-    context,
-    and(eq(leaveRequests.memberId, fields.memberId), buildRangeFilter(range)),
-  );
+  const requests = await queryRequestsInRange(context, { memberId: fields.memberId, ...range });
   const overlappingRequest = (await attachChargedDates(context, requests)).find(request =>
     areRequestsOverlapping(request, { ...fields, chargedDates }),
   );

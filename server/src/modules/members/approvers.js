@@ -53,16 +53,24 @@ function listOtherAdmins({ db, org }, member) {
     .orderBy(members.fullName);
 }
 
+const queryLeaveOnDate = definePreparedQuery('leave_on_date', ({ db, org }, { memberId, date }) =>
+  db
+    .select({ id: leaveRequests.id })
+    .from(leaveRequests)
+    .where(
+      and(
+        eq(leaveRequests.orgId, org.id),
+        eq(leaveRequests.memberId, memberId),
+        eq(leaveRequests.state, 'approved'),
+        lte(leaveRequests.startDate, date),
+        gte(leaveRequests.endDate, date),
+      ),
+    ),
+);
+
 async function isOnLeaveToday(context, member) {
-  const today = getToday(context);
-  const filter = and(
-    eq(leaveRequests.orgId, context.org.id),
-    eq(leaveRequests.memberId, member.id),
-    eq(leaveRequests.state, 'approved'),
-    lte(leaveRequests.startDate, today),
-    gte(leaveRequests.endDate, today),
-  );
-  return (await context.db.$count(leaveRequests, filter)) > 0;
+  const rows = await queryLeaveOnDate(context, { memberId: member.id, date: getToday(context) });
+  return rows.length > 0;
 }
 
 /**

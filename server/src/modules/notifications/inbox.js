@@ -1,6 +1,7 @@
-import { and, eq, isNull } from 'drizzle-orm';
+import { and, count, eq, isNull } from 'drizzle-orm';
 import { matchAny } from '../../db/filters.js';
 import { selectPage } from '../../db/pagination.js';
+import { definePreparedQuery } from '../../db/preparedQuery.js';
 import { ForbiddenError, requireRecord } from '../../errors.js';
 import { publishPrivateChange } from '../../realtime/events.js';
 import { notifications } from './tables.js';
@@ -22,8 +23,16 @@ export function listNotifications(context, page) {
   });
 }
 
-export function countUnreadNotifications(context) {
-  return context.db.$count(notifications, buildUnreadFilter(context));
+const queryUnreadCount = definePreparedQuery('unread_notifications', ({ db, org }, { actorId }) =>
+  db
+    .select({ unreadCount: count() })
+    .from(notifications)
+    .where(buildUnreadFilter({ org, actor: { id: actorId } })),
+);
+
+export async function countUnreadNotifications(context) {
+  const [{ unreadCount }] = await queryUnreadCount(context, { actorId: context.actor.id });
+  return unreadCount;
 }
 
 async function assertOwnNotification({ db, org, actor }, id) {

@@ -5,7 +5,7 @@ import { ConflictError, ForbiddenError } from '../../errors.js';
 import { publishMemberChange } from '../../realtime/events.js';
 import { lockMember } from '../members/lookup.js';
 import { getPunch, serializePunch } from './lookup.js';
-import { closePunchByTap, getTapState, insertOpenPunch, saveTap } from './storage.js';
+import { getTapState, saveConflict, savePunchIn, savePunchOut } from './storage.js';
 
 const REFUSAL_BY_KIND = {
   in: { code: 'already_punched_in', message: 'Already punched in.' },
@@ -55,9 +55,8 @@ async function storeTap(context, input) {
 async function applyTap(context, tap, openPunch) {
   const flag = getTapFlag(tap, tap.receivedAt);
   const punch = openPunch
-    ? await closePunchByTap(context, openPunch, tap, flag)
-    : await insertOpenPunch(context, tap, flag);
-  await saveTap(context, tap, { punchId: punch.id });
+    ? await savePunchOut(context, tap, flag, openPunch)
+    : await savePunchIn(context, tap, flag);
   return { punch, isCreated: !openPunch };
 }
 
@@ -68,5 +67,5 @@ async function refuseTap(context, tap) {
     throw new ConflictError(code, message);
   }
 
-  return { conflictId: await saveTap(context, tap, { conflictState: 'pending' }) };
+  return { conflictId: await saveConflict(context, tap) };
 }

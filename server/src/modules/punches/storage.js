@@ -1,4 +1,3 @@
-// The statements that every tap runs.
 import { max } from 'date-fns/max';
 import { startOfSecond } from 'date-fns/startOfSecond';
 import { and, eq } from 'drizzle-orm';
@@ -7,6 +6,9 @@ import { definePreparedQuery } from '../../db/preparedQuery.js';
 import { members } from '../members/tables.js';
 import { openPunchFilter } from './lookup.js';
 import { punches, taps } from './tables.js';
+
+// A review of the open punch did not cover its final length.
+const CLOSED_FIELDS = { status: 'closed', isLengthReviewed: false };
 
 const queryTapState = definePreparedQuery('tap_state', ({ db }, { memberId, clientId }) =>
   db
@@ -20,19 +22,41 @@ const queryTapState = definePreparedQuery('tap_state', ({ db }, { memberId, clie
     .where(eq(members.id, memberId)),
 );
 
-const insertPunch = definePreparedQuery('insert_punch', ({ db, org }, fields) =>
-  db
+/** Starts a statement that also stores the tap of the punch that it writes. */
+function withTapInsert({ db, org }, values) {
+  const tapInsert = db.insert(taps).values({ ...values, id: values.tapId, orgId: org.id });
+  return db.with(db.$with('tap').as(tapInsert.returning({ id: taps.id })));
+}
+
+const executePunchIn = definePreparedQuery('punch_in', (context, values) =>
+  withTapInsert(context, values)
     .insert(punches)
-    .values({ ...fields, orgId: org.id })
+    .values({
+      id: values.punchId,
+      orgId: context.org.id,
+      memberId: values.memberId,
+      inAt: values.inAt,
+      deviceInAt: values.deviceTime,
+      inFlag: values.flag,
+      note: values.note,
+      source: 'app',
+      status: 'open',
+    })
     .returning(),
 );
 
-const updateOpenPunch = definePreparedQuery('update_open_punch', ({ db }, { id, ...fields }) =>
-  db.update(punches).set(fields).where(eq(punches.id, id)).returning(),
-);
-
-const insertTap = definePreparedQuery('insert_tap', ({ db, org }, fields) =>
-  db.insert(taps).values({ ...fields, orgId: org.id }),
+const executePunchOut = definePreparedQuery('punch_out', (context, values) =>
+  withTapInsert(context, values)
+    .update(punches)
+    .set({
+      ...CLOSED_FIELDS,
+      outAt: values.outAt,
+      deviceOutAt: values.deviceTime,
+      outFlag: values.flag,
+      note: values.punchNote,
+    })
+    .where(eq(punches.id, values.punchId))
+    .returning(),
 );
 
 /** Reads the tap with the same `clientId` and the open punch in one round trip. */
@@ -41,51 +65,47 @@ export async function getTapState(context, { memberId, clientId }) {
   return state;
 }
 
-export async function insertOpenPunch(context, tap, inFlag) {
-  const [punch] = await insertPunch(context, {
-    id: createUuidV7(),
-    memberId: tap.memberId,
+export async function savePunchIn(context, tap, flag) {
+  const [punch] = await executePunchIn(context, {
+    ...tap,
+    flag,
+    tapId: createUuidV7(),
+    punchId: createUuidV7(),
     inAt: startOfSecond(tap.receivedAt),
-    deviceInAt: tap.deviceTime,
-    inFlag,
-    note: tap.note,
-    source: 'app',
-    status: 'open',
   });
   return punch;
 }
 
-function buildClosingFields(openPunch, closedAt) {
-  return {
-    // The clocks of two servers can differ slightly.
-    outAt: max([startOfSecond(closedAt), openPunch.inAt]),
-    // A review of the open punch did not cover its final length.
-    isLengthReviewed: false,
-    status: 'closed',
-  };
+/** The clocks of two servers can differ slightly. */
+function getOutAt(openPunch, closedAt) {
+  return max([startOfSecond(closedAt), openPunch.inAt]);
 }
 
-export async function closePunchByTap(context, openPunch, tap, outFlag) {
-  const [punch] = await updateOpenPunch(context, {
-    ...buildClosingFields(openPunch, tap.receivedAt),
-    id: openPunch.id,
-    deviceOutAt: tap.deviceTime,
-    outFlag,
-    note: [openPunch.note, tap.note].filter(Boolean).join('\n'),
+export async function savePunchOut(context, tap, flag, openPunch) {
+  const [punch] = await executePunchOut(context, {
+    ...tap,
+    flag,
+    tapId: createUuidV7(),
+    punchId: openPunch.id,
+    outAt: getOutAt(openPunch, tap.receivedAt),
+    punchNote: [openPunch.note, tap.note].filter(Boolean).join('\n'),
   });
   return punch;
 }
 
+/** Closes a punch without a tap. */
 export async function closePunch({ db }, openPunch, closedAt) {
   await db
     .update(punches)
-    .set(buildClosingFields(openPunch, closedAt))
+    .set({ ...CLOSED_FIELDS, outAt: getOutAt(openPunch, closedAt) })
     .where(eq(punches.id, openPunch.id));
 }
 
-/** Stores a tap that led to `punchId`, or one that is a conflict. Returns its id. */
-export async function saveTap(context, tap, { punchId = null, conflictState = null }) {
-  const id = createUuidV7();
-  await insertTap(context, { ...tap, id, punchId, conflictState });
+/** Returns the conflict's id. */
+export async function saveConflict({ db, org }, tap) {
+  const [{ id }] = await db
+    .insert(taps)
+    .values({ ...tap, orgId: org.id, conflictState: 'pending' })
+    .returning({ id: taps.id });
   return id;
 }
