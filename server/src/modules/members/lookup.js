@@ -13,12 +13,12 @@ export const memberFields = {
 
 export const memberSortKey = { fullName: members.fullName, id: members.id };
 
-export function selectMembers({ db }) {
-  return db.select(memberFields).from(members).leftJoin(teams, eq(teams.id, members.teamId));
+export function selectMembers({ db }, fields = memberFields) {
+  return db.select(fields).from(members).leftJoin(teams, eq(teams.id, members.teamId));
 }
 
-function selectMember(context, { memberId }) {
-  return selectMembers(context).where(
+function selectMember(context, { memberId }, fields) {
+  return selectMembers(context, fields).where(
     and(eq(members.orgId, context.org.id), eq(members.id, memberId)),
   );
 }
@@ -28,6 +28,13 @@ const queryMember = definePreparedQuery('member', selectMember);
 const queryLockedMember = definePreparedQuery('locked_member', (context, values) =>
   selectMember(context, values).for('no key update', { of: members }),
 );
+
+const queryLockedIds = definePreparedQuery('locked_member_ids', (context, values) => {
+  const { id, managerId, teamManagerId } = memberFields;
+  return selectMember(context, values, { id, managerId, teamManagerId }).for('no key update', {
+    of: members,
+  });
+});
 
 const queryLockedMembers = definePreparedQuery('locked_members', (context, { memberIds }) =>
   selectMembers(context)
@@ -54,6 +61,12 @@ export async function lockMembers(context, memberIds) {
 
 export async function lockMember(context, memberId) {
   const [member] = await queryLockedMember(context, { memberId });
+  return requireRecord(member, 'Member', memberId);
+}
+
+/** Like `lockMember`, but reads only the ids that `publishMemberChange` needs. */
+export async function lockMemberRow(context, memberId) {
+  const [member] = await queryLockedIds(context, { memberId });
   return requireRecord(member, 'Member', memberId);
 }
 

@@ -3,7 +3,7 @@ import { getTapFlag } from '@hourwell/domain/punches/flags';
 import { runTransaction } from '../../db/transaction.js';
 import { ConflictError, ForbiddenError } from '../../errors.js';
 import { publishMemberChange } from '../../realtime/events.js';
-import { lockMember } from '../members/lookup.js';
+import { lockMemberRow } from '../members/lookup.js';
 import { getPunch, serializePunch } from './lookup.js';
 import { getTapState, saveConflict, savePunchIn, savePunchOut } from './storage.js';
 
@@ -34,7 +34,7 @@ function assertOwnTap({ actor }, { memberId }) {
 }
 
 async function storeTap(context, input) {
-  const member = await lockMember(context, context.actor.id);
+  const member = await lockMemberRow(context, context.actor.id);
   const receivedAt = context.clock.now();
   const tap = { ...input, memberId: member.id, receivedAt };
   const { storedTap, openPunch } = await getTapState(context, tap);
