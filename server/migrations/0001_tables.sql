@@ -187,6 +187,8 @@ CREATE TABLE "members" (
 	"job_title" text DEFAULT '' NOT NULL,
 	"hire_date" date NOT NULL,
 	"deactivation_date" date,
+	"gap_start_date" date,
+	"gap_end_date" date,
 	"working_weekdays" smallint[] DEFAULT '{1,2,3,4,5}' NOT NULL,
 	"hours_per_day" numeric(4, 2) DEFAULT 8 NOT NULL,
 	"pay_type" "pay_type" DEFAULT 'hourly' NOT NULL,
@@ -290,6 +292,7 @@ CREATE TABLE "orgs" (
 	"overtime_multiplier" numeric(5, 3) DEFAULT 1.5 NOT NULL,
 	"tax_rate_pct" numeric(7, 4),
 	"disability_rate_pct" numeric(7, 4),
+	"pay_change_dates" jsonb DEFAULT '{}'::jsonb NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint

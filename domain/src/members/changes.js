@@ -10,11 +10,11 @@ export function getChangedFields(member, fields) {
   );
 }
 
-/** Setting a rate for the first time is not a change of pay. */
-export function isPayChange(member, changedFields) {
+/** Setting a rate for the first time is not a change of pay, unless it replaces a default of `org`. */
+export function isPayChange(member, changedFields, org) {
   return (
     'payType' in changedFields ||
-    RATE_FIELDS.some(name => name in changedFields && member[name] !== null)
+    RATE_FIELDS.some(name => name in changedFields && (member[name] ?? org[name] ?? null) !== null)
   );
 }
 

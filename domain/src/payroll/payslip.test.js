@@ -14,6 +14,7 @@ const ORG = {
   overtimeMultiplier: 1.5,
   taxRatePct: 10,
   disabilityRatePct: 1,
+  payChangeDates: {},
 };
 const MEMBER = {
   payType: 'hourly',

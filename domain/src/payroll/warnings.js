@@ -1,4 +1,8 @@
 import { sumBy } from '../collections.js';
+import { addDaysToDate } from '../time.js';
+
+const DEDUCTION_FIELDS = ['taxRatePct', 'disabilityRatePct'];
+const OVERTIME_FIELDS = ['overtimeWeeklyHours', 'overtimeMultiplier'];
 
 /** A blocking warning cannot be acknowledged. */
 export function isBlockingWarning({ code }) {
@@ -12,27 +16,62 @@ export function sortWarnings(warnings) {
   );
 }
 
+/** Returns the organization's pay settings whose value `changes` replaces. */
+export function listChangedPaySettings(org, changes) {
+  return [...DEDUCTION_FIELDS, ...OVERTIME_FIELDS].filter(
+    field => field in changes && org[field] !== null && changes[field] !== org[field],
+  );
+}
+
+/** Returns the date of a hire or a return after the first date of `period`, or null. */
+function findJoinDate({ hireDate, gapEndDate }, { start, end }) {
+  if (gapEndDate && start <= gapEndDate && gapEndDate < end) {
+    return addDaysToDate(gapEndDate, 1);
+  }
+  return hireDate > start ? hireDate : null;
+}
+
+/** Returns a last date of employment before the last date of `period`, or null. */
+function findLastDate({ deactivationDate, gapStartDate }, { start, end }) {
+  if (gapStartDate && start < gapStartDate && gapStartDate <= end) {
+    return addDaysToDate(gapStartDate, -1);
+  }
+  return deactivationDate && deactivationDate < end ? deactivationDate : null;
+}
+
 /** A salary is never prorated, so the admin decides what these cases are worth. */
-function listSalaryWarnings({ hireDate, deactivationDate }, period, days) {
+function listSalaryWarnings(member, period, days) {
   const leave = days.flatMap(day => day.leave);
   const unpaidDays = sumBy(leave, leaveDate => (leaveDate.paid ? 0 : leaveDate.days));
-  const hasLeft = deactivationDate !== null && deactivationDate < period.end;
+  const joinDate = findJoinDate(member, period);
+  const lastDate = findLastDate(member, period);
   return [
-    hireDate > period.start && { code: 'joined', date: hireDate },
-    hasLeft && { code: 'left', date: deactivationDate },
+    joinDate && { code: 'joined', date: joinDate },
+    lastDate && { code: 'left', date: lastDate },
     unpaidDays > 0 && { code: 'unpaid_leave', days: unpaidDays },
   ].filter(Boolean);
 }
 
+/** Covers the member's own rates, and the organization's settings that apply to them. */
+function findLatestChangeDate(member, org) {
+  const orgFields = [
+    ...DEDUCTION_FIELDS.filter(field => member[field] === null),
+    ...(member.payType === 'hourly' ? OVERTIME_FIELDS : []),
+  ];
+  const dates = [member.payChangeDate, ...orgFields.map(field => org.payChangeDates[field])];
+  return dates.filter(Boolean).sort().at(-1);
+}
+
 function listRateWarnings(member, org, period) {
-  const { payType, hourlyRate, annualSalary, payChangeDate } = member;
+  const { payType, hourlyRate, annualSalary } = member;
   const isUnset = field => (member[field] ?? org[field]) === null;
+  const changeDate = findLatestChangeDate(member, org);
   // A draft uses the current rates, so a change after the period's end affects it too.
-  const hasChanged = payChangeDate !== null && payChangeDate >= period.start;
+  const hasChanged = changeDate && changeDate >= period.start;
   return [
     (payType === 'hourly' ? hourlyRate : annualSalary) === null && { code: 'pay_rate_unset' },
-    ['taxRatePct', 'disabilityRatePct'].some(isUnset) && { code: 'deduction_rate_unset' },
-    hasChanged && { code: 'rate_changed', date: payChangeDate },
+    DEDUCTION_FIELDS.some(isUnset) && { code: 'deduction_rate_unset' },
+    hasChanged && { code: 'rate_changed', date: changeDate },
   ].filter(Boolean);
 }
 

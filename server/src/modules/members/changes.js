@@ -69,10 +69,10 @@ function assertNotOwnManager({ member, fields }) {
   }
 }
 
-function addDerivedFields({ member, fields }, today) {
+function addDerivedFields({ member, fields }, org, today) {
   const isNewAddress = 'email' in fields;
   return {
-    ...(isPayChange(member, fields) && { payChangeDate: today }),
+    ...(isPayChange(member, fields, org) && { payChangeDate: today }),
     ...(isNewAddress && { userId: null }),
     ...(isNewAddress && member.status === 'active' && { status: 'invited' }),
     ...fields,
@@ -82,7 +82,7 @@ function addDerivedFields({ member, fields }, today) {
 /** Returns the stored members, in the order of `changes`. */
 async function saveChanges(context, changes) {
   const today = getToday(context);
-  const fieldSets = changes.map(change => addDerivedFields(change, today));
+  const fieldSets = changes.map(change => addDerivedFields(change, context.org, today));
   const rows = changes.map(({ member }, index) => ({ ...member, ...fieldSets[index] }));
   const fieldNames = [...new Set(fieldSets.flatMap(Object.keys))];
 

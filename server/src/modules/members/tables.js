@@ -56,6 +56,9 @@ export const members = pgTable(
     hireDate: date().notNull(),
     // The last date of employment; set while the status is 'inactive'.
     deactivationDate: date(),
+    // The inclusive dates of the latest gap in employment that a reactivation ended.
+    gapStartDate: date(),
+    gapEndDate: date(),
     workingWeekdays: smallint().array().notNull().default([1, 2, 3, 4, 5]),
     hoursPerDay: defineDecimalColumn(4, 2).notNull().default(8),
     payType: payType().notNull().default('hourly'),

@@ -1,7 +1,9 @@
-import { eq } from 'drizzle-orm';
+import { listChangedPaySettings } from '@hourwell/domain/payroll/warnings';
+import { eq, sql } from 'drizzle-orm';
 import { requireRecord } from '../../errors.js';
 import { publishOrgChange } from '../../realtime/events.js';
 import { assertPermission } from '../members/access.js';
+import { getToday } from './calendar.js';
 import { orgs } from './tables.js';
 
 export async function updateOrg(context, orgId, changes) {
@@ -11,9 +13,13 @@ export async function updateOrg(context, orgId, changes) {
     return org;
   }
 
+  const changeDates = Object.fromEntries(
+    listChangedPaySettings(org, changes).map(field => [field, getToday(context)]),
+  );
+  const payChangeDates = sql`${orgs.payChangeDates} || ${JSON.stringify(changeDates)}`;
   const [updatedOrg] = await context.db
     .update(orgs)
-    .set(changes)
+    .set({ ...changes, payChangeDates })
     .where(eq(orgs.id, org.id))
     .returning();
   publishOrgChange(context, ['org']);

@@ -24,7 +24,11 @@ describe('PATCH /orgs/:id', () => {
 
     await admin.patch(`/orgs/${org.id}`, changes);
 
-    assert.deepEqual((await getBody(employee.get('/me'))).org, { ...org, ...changes });
+    assert.deepEqual((await getBody(employee.get('/me'))).org, {
+      ...org,
+      ...changes,
+      payChangeDates: { overtimeWeeklyHours: '2026-06-01', overtimeMultiplier: '2026-06-01' },
+    });
   });
 
   it('keeps the time zone, the currency and the week start', async () => {

@@ -1,4 +1,4 @@
-import { pgTable, smallint, text, uuid } from 'drizzle-orm/pg-core';
+import { jsonb, pgTable, smallint, text, uuid } from 'drizzle-orm/pg-core';
 import { defineDecimalColumn, defineIdColumn, defineInstantColumn } from '../../db/columns.js';
 
 export const orgs = pgTable('orgs', {
@@ -11,6 +11,8 @@ export const orgs = pgTable('orgs', {
   overtimeMultiplier: defineDecimalColumn(5, 3).notNull().default(1.5),
   taxRatePct: defineDecimalColumn(7, 4),
   disabilityRatePct: defineDecimalColumn(7, 4),
+  // Maps each rate and overtime setting to the latest date on which its value was replaced.
+  payChangeDates: jsonb().notNull().default({}),
   createdAt: defineInstantColumn().notNull(),
 });
 

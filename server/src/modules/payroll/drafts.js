@@ -2,7 +2,7 @@ import { calculatePayslip } from '@hourwell/domain/payroll/payslip';
 import { getPeriodRange } from '@hourwell/domain/payroll/periods';
 import { listPayslipWarnings } from '@hourwell/domain/payroll/warnings';
 import { getInstantRange } from '@hourwell/domain/time';
-import { and, eq, gte, isNull, lt, lte, ne, or, sql } from 'drizzle-orm';
+import { and, eq, gt, gte, isNull, lt, lte, ne, or, sql } from 'drizzle-orm';
 import { members } from '../members/tables.js';
 import { punches } from '../punches/tables.js';
 import { loadHoursIterator } from '../timesheets/memberHours.js';
@@ -14,6 +14,11 @@ export function buildDraftPayeeFilter({ db, org }, period) {
   const isEmployed = and(
     lte(members.hireDate, period.end),
     or(isNull(members.deactivationDate), gte(members.deactivationDate, period.start)),
+    or(
+      isNull(members.gapStartDate),
+      gt(members.gapStartDate, period.start),
+      lt(members.gapEndDate, period.end),
+    ),
   );
   // With `exists`, PostgreSQL may hash all of the period's punches instead of probing the index.
   const hasPunch = db

@@ -211,10 +211,9 @@ describe('hours that changed after they were finalized', () => {
   }
 
   async function listDifferences(fixture) {
-    return (await listEmployeeWarnings(fixture)).map(({ start, grossDifference }) => [
-      start,
-      grossDifference,
-    ]);
+    return (await listEmployeeWarnings(fixture))
+      .filter(warning => warning.code === 'earlier_hours_changed')
+      .map(({ start, grossDifference }) => [start, grossDifference]);
   }
 
   it('are priced at the rates of their payslip', async () => {
