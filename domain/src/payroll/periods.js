@@ -1,5 +1,5 @@
 import { roundDecimal } from '../decimal.js';
-import { formatDate } from '../format.js';
+import { formatFullDateRange } from '../format.js';
 import { addDaysToDate, addMonthsToDate, countDates, getMonthRange } from '../time.js';
 
 /** With this many decimals, salary ÷ periodsPerYear equals salary × days ÷ 365 to the cent. */
@@ -16,8 +16,7 @@ export function getPeriodRange({ start, end }) {
 
 /** Returns "1 Jun – 30 Jun 2026", or both years when they differ. */
 export function formatPeriod({ start, end }) {
-  const startPattern = start.slice(0, 4) === end.slice(0, 4) ? 'd MMM' : 'd MMM yyyy';
-  return `${formatDate(start, startPattern)} – ${formatDate(end, 'd MMM yyyy')}`;
+  return formatFullDateRange(start, end);
 }
 
 export function formatPeriodsPerYear(periodsPerYear) {

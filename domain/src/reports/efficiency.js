@@ -1,4 +1,5 @@
 import { convertToHours } from '../hours/dailyHours.js';
+import { listWeekdays } from '../weekdays.js';
 
 const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
 const EMPTY_SUM = { workedSeconds: 0, scheduledSeconds: 0 };
@@ -39,10 +40,9 @@ export function summarizeEfficiency(rows, { weekStart }) {
   const weekdaySums = WEEKDAYS.map(weekday =>
     rows.map(row => row.weekdaySums[weekday]).reduce(addSeconds, EMPTY_SUM),
   );
-  const orderedWeekdays = WEEKDAYS.map(offset => (weekStart + offset) % WEEKDAYS.length);
 
   return {
-    items: orderedWeekdays.map(weekday => ({
+    items: listWeekdays(weekStart).map(weekday => ({
       weekday,
       ...calculateEfficiency(weekdaySums[weekday]),
     })),

@@ -1,4 +1,4 @@
-import { formatDate, formatDateRange } from '../format.js';
+import { formatFullDateRange } from '../format.js';
 import { addDaysToDate, addMonthsToDate, getMonthRange, getWeekRange } from '../time.js';
 
 /** Returns `{ name, range }` for each preset of the date filter. */
@@ -15,10 +15,7 @@ export function listRangePresets(today, weekStart) {
 
 /** Always names the year, because a report is kept: "1 Jun – 30 Jun 2026". */
 export function formatReportRange({ from, to }) {
-  const hasSharedYear = from !== to && from.slice(0, 4) === to.slice(0, 4);
-  return hasSharedYear
-    ? `${formatDate(from, 'd MMM')} – ${formatDate(to, 'd MMM yyyy')}`
-    : formatDateRange(from, to, 'd MMM yyyy');
+  return formatFullDateRange(from, to);
 }
 
 export function getReportFileName({ type, range }, extension) {

@@ -1,19 +1,10 @@
 // A cell is a non-empty string, or a number from a workbook. A parser takes a cell and the file's
 // `notation` (`{ dateOrder, decimalMark, today }`), and returns `{ value }` or `{ issue }`.
 import { roundDecimal } from '../decimal.js';
+import { WEEKDAY_NAMES } from '../weekdays.js';
 import { getDateReadings } from './dates.js';
 import { listNumberReadings } from './numbers.js';
 import { getKeywordKey } from './text.js';
-
-export const WEEKDAY_NAMES = [
-  'Sunday',
-  'Monday',
-  'Tuesday',
-  'Wednesday',
-  'Thursday',
-  'Friday',
-  'Saturday',
-];
 
 const ROLE_KEYWORDS = {
   employee: ['employee', 'staff', 'member', 'user'],

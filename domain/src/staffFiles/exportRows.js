@@ -1,4 +1,4 @@
-import { WEEKDAY_NAMES } from './cells.js';
+import { WEEKDAY_NAMES } from '../weekdays.js';
 import { formatBalanceHeader } from './columns.js';
 import { STAFF_FIELDS } from './fields.js';
 import { escapeApostrophe } from './text.js';

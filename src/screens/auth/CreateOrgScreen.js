@@ -1,4 +1,5 @@
 import { orgCreationSchema } from '@hourwell/domain/orgs/schemas';
+import { listWeekdays } from '@hourwell/domain/weekdays';
 import timeZoneNames from '@vvo/tzdb/time-zones-names.json';
 import { data as currencies } from 'currency-codes';
 import { useMemo } from 'react';
@@ -11,8 +12,6 @@ import { useApiForm } from '../../hooks/useApiForm';
 import { useCreateOrg } from '../../queries/auth';
 import { useAdapters } from '../../stores/device';
 import { getZoneCity } from '../../utils/timeZones';
-
-const WEEKDAYS = [1, 2, 3, 4, 5, 6, 0];
 
 const CURRENCY_OPTIONS = currencies.map(({ code, currency }) => ({
   value: code,
@@ -66,7 +65,10 @@ export function CreateOrgScreen() {
         name="weekStart"
         label={t('auth.weekStart')}
         hint={t('auth.fixedSettingsHint')}
-        options={WEEKDAYS.map(weekday => ({ value: weekday, label: t(`weekdays.${weekday}`) }))}
+        options={listWeekdays(weekStart).map(weekday => ({
+          value: weekday,
+          label: t(`weekdays.${weekday}`),
+        }))}
       />
     </FormPage>
   );

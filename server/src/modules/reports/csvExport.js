@@ -1,7 +1,7 @@
 import { roundDecimal } from '@hourwell/domain/decimal';
 import { MAX_PAGE_SIZE } from '@hourwell/domain/limits';
 import { getReportFileName } from '@hourwell/domain/reports/ranges';
-import { WEEKDAY_NAMES } from '@hourwell/domain/staffFiles/cells';
+import { WEEKDAY_NAMES } from '@hourwell/domain/weekdays';
 import { calculateReport } from './calculation.js';
 import { getShare } from './shares.js';
 

@@ -1,4 +1,4 @@
-import { listWeekdays } from '@hourwell/domain/members/weekdays';
+import { listWeekdays } from '@hourwell/domain/weekdays';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FieldFrame } from '../../../components/form/FieldFrame';

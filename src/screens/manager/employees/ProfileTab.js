@@ -1,5 +1,5 @@
 import { formatFullDate, formatHours } from '@hourwell/domain/format';
-import { listWeekdays } from '@hourwell/domain/members/weekdays';
+import { listWeekdays } from '@hourwell/domain/weekdays';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ListItem } from '../../../components/ListItem';
