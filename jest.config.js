@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const TRANSFORMED_PACKAGES = [
   'react-native[^/]*',
   '@react-native[^/]*',
@@ -26,9 +28,9 @@ const UNIT_TESTS = '<rootDir>/src/**/*.test.js';
 
 module.exports = {
   testTimeout: 120_000,
-  maxWorkers: '100%',
-  // A worker with a larger heap can take longer to exit than the 500 ms that Jest allows.
-  workerIdleMemoryLimit: '512MB',
+  // Each worker's server can open 16 of the 100 connections that PostgreSQL allows by default.
+  maxWorkers: Math.min(availableParallelism(), 4),
+  workerIdleMemoryLimit: '2GB',
   projects: [
     createProject('ios', [FLOW_TESTS, UNIT_TESTS]),
     createProject('android', [FLOW_TESTS]),
