@@ -27,8 +27,9 @@ export function formatDateRange(from, to, pattern) {
   return from === to ? fromText : `${fromText} – ${formatDate(to, pattern)}`;
 }
 
+/** A no-break space keeps AM or PM on the line of its time. */
 export function formatTimeOfDay(time, uses24HourClock = true) {
-  return uses24HourClock ? time : format(new UTCDateMini(`2000-01-01T${time}:00Z`), 'h:mm a');
+  return uses24HourClock ? time : format(new UTCDateMini(`2000-01-01T${time}:00Z`), 'h:mm\u00a0a');
 }
 
 export function formatTime(instant, timezone, uses24HourClock) {

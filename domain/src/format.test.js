@@ -21,7 +21,7 @@ for (const [formatValue, parameters, expected] of [
   [formatFullDateRange, ['2026-06-01', '2026-06-30'], '1 Jun – 30 Jun 2026'],
   [formatFullDateRange, ['2026-12-28', '2027-01-10'], '28 Dec 2026 – 10 Jan 2027'],
   [formatTime, ['2026-06-01T17:05:00Z', 'America/New_York', true], '13:05'],
-  [formatTime, ['2026-06-01T17:05:00Z', 'America/New_York', false], '1:05 PM'],
+  [formatTime, ['2026-06-01T17:05:00Z', 'America/New_York', false], '1:05\u00a0PM'],
 ]) {
   it(`${formatValue.name}(${parameters.join(', ')}) returns "${expected}"`, () => {
     assert.equal(formatValue(...parameters), expected);

@@ -11,8 +11,7 @@ export function joinDetails(details) {
 export function useScheduleText() {
   const { t } = useTranslation();
   const { uses24HourClock } = useAdapters().device;
-  // The no-break space keeps AM or PM on the line of its time.
-  const formatTime = time => formatTimeOfDay(time, uses24HourClock).replace(' ', '\u00a0');
+  const formatTime = time => formatTimeOfDay(time, uses24HourClock);
 
   return {
     formatShiftTimes: shift => `${formatTime(shift.startTime)} – ${formatTime(shift.endTime)}`,
