@@ -6,10 +6,10 @@ export function usePullToRefresh() {
   const queryClient = useQueryClient();
   const [refreshing, setRefreshing] = useState(false);
 
-  async function onRefresh() {
+  async function refetchActiveQueries() {
     setRefreshing(true);
     await queryClient.refetchQueries({ type: 'active' });
     setRefreshing(false);
   }
-  return { refreshing, onRefresh };
+  return { refreshing, onRefresh: refetchActiveQueries };
 }

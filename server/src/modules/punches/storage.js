@@ -23,13 +23,13 @@ const queryTapState = definePreparedQuery('tap_state', ({ db }, { memberId, clie
 );
 
 /** Starts a statement that also stores the tap of the punch that it writes. */
-function withTapInsert({ db, org }, values) {
+function prependTapInsert({ db, org }, values) {
   const tapInsert = db.insert(taps).values({ ...values, id: values.tapId, orgId: org.id });
   return db.with(db.$with('tap').as(tapInsert.returning({ id: taps.id })));
 }
 
 const executePunchIn = definePreparedQuery('punch_in', (context, values) =>
-  withTapInsert(context, values)
+  prependTapInsert(context, values)
     .insert(punches)
     .values({
       id: values.punchId,
@@ -46,7 +46,7 @@ const executePunchIn = definePreparedQuery('punch_in', (context, values) =>
 );
 
 const executePunchOut = definePreparedQuery('punch_out', (context, values) =>
-  withTapInsert(context, values)
+  prependTapInsert(context, values)
     .update(punches)
     .set({
       ...CLOSED_FIELDS,
