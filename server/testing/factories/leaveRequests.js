@@ -1,6 +1,7 @@
 import { getBody } from '../apiClient.js';
 import { createMember } from './company.js';
 import { adjustBalance, createApprovedLeave, createLeaveFixture, requestLeave } from './leave.js';
+import { listNotifications } from './notifications.js';
 
 /** Monday 8 to Sunday 14 June 2026. */
 export const NEXT_WEEK = { startDate: '2026-06-08', endDate: '2026-06-14' };
@@ -45,6 +46,6 @@ export function getLeaveDetail(member, request) {
 
 /** Returns the member's notifications that open `request`, newest first. */
 export async function listLeaveNotifications(member, request) {
-  const { items } = await getBody(member.get('/notifications'));
+  const items = await listNotifications(member);
   return items.filter(item => item.link === `/leave/requests/${request.id}`);
 }

@@ -1,4 +1,5 @@
 import { getBody } from '../apiClient.js';
+import { listNotifications } from './notifications.js';
 
 /** Adds a draft for Monday 1 June 2026, 09:00 to 17:00 UTC, unless `shiftFields` gives other times. */
 export function addShift(manager, member, shiftFields) {
@@ -29,7 +30,7 @@ export async function listVisibleShifts(reader, query) {
 
 /** Returns the newest first. */
 export async function listScheduleNotifications(member) {
-  const { items } = await getBody(member.get('/notifications'));
+  const items = await listNotifications(member);
   return items
     .filter(item => item.category === 'schedule')
     .map(({ title, body, link }) => ({ title, body, link }));

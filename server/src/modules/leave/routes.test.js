@@ -14,6 +14,7 @@ import {
   listEntries,
   requestLeave,
 } from '../../../testing/factories/leave.js';
+import { listNotifications } from '../../../testing/factories/notifications.js';
 import { startTestServer } from '../../../testing/testServer.js';
 
 const server = await startTestServer();
@@ -49,7 +50,7 @@ describe('adjustments', () => {
 
     await adjustBalance(fixture, 2, 'Stocktake');
 
-    const { items } = await getBody(fixture.employee.get('/notifications'));
+    const items = await listNotifications(fixture.employee);
     assert.equal(items[0].body, 'Ada Admin added 2 days: Stocktake');
   });
 });

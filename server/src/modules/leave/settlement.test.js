@@ -16,6 +16,7 @@ import {
   updateLeaveType,
 } from '../../../testing/factories/leave.js';
 import { cancelLeave, shortenLeave } from '../../../testing/factories/leaveRequests.js';
+import { listNotifications } from '../../../testing/factories/notifications.js';
 import { startTestServer } from '../../../testing/testServer.js';
 import { buildEntryRow } from './entries.js';
 import { sendLossNotices } from './lossNotices.js';
@@ -264,7 +265,7 @@ describe('loss notice', () => {
         await sendLossNotices(createAdminContext(server, fixture));
       }
 
-      const { items } = await getBody(fixture.employee.get('/notifications'));
+      const items = await listNotifications(fixture.employee);
       assert.equal(items.length, 1);
       assert.match(items[0].body, expectedBody);
     });

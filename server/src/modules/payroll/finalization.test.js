@@ -8,6 +8,7 @@ import {
   createLeaveType,
   requestLeave,
 } from '../../../testing/factories/leave.js';
+import { listNotifications } from '../../../testing/factories/notifications.js';
 import {
   createFinalizedFixture,
   createPayPeriod,
@@ -45,7 +46,7 @@ describe('POST /payperiods/:id/finalize', () => {
   it('notifies each member with a link to their payslip', async () => {
     const { employee, payslip } = await createFinalizedFixture(server);
 
-    const [{ title, link }] = (await getBody(employee.get('/notifications'))).items;
+    const [{ title, link }] = await listNotifications(employee);
 
     assert.deepEqual([title, link], ['Your payslip is ready', `/payslips/${payslip.id}`]);
     assert.equal((await getBody(employee.get(link))).net, 815.4);
@@ -83,7 +84,7 @@ describe('POST /payperiods/:id/finalize', () => {
     const responses = await Promise.all([finalizePeriod(fixture), finalizePeriod(fixture)]);
 
     assert.deepEqual(responses.map(response => response.status).sort(), [200, 409]);
-    assert.equal((await getBody(fixture.employee.get('/notifications'))).items.length, 1);
+    assert.equal((await listNotifications(fixture.employee)).length, 1);
   });
 
   it('either includes a simultaneous bonus or refuses it', async () => {

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import { getBody } from '../../../testing/apiClient.js';
 import { createOrg } from '../../../testing/factories/company.js';
+import { listNotifications } from '../../../testing/factories/notifications.js';
 import { recordDailyHours } from '../../../testing/factories/payroll.js';
 import {
   createOvertimeFixture,
@@ -37,7 +38,7 @@ describe('POST /reports/:id/forward', () => {
       forwardReport(manager, 'overtime', [hod, hod], { note: 'As asked' }),
     );
 
-    const { items } = await getBody(hod.get('/notifications'));
+    const items = await listNotifications(hod);
     assert.deepEqual(
       items.map(item => [item.title, item.body, item.link]),
       [
